@@ -1,0 +1,28 @@
+// A rect is `{ left, top, right, bottom }` in integer pixels; `right` and `bottom` are exclusive.
+
+export function getFullRect({ width, height }) {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
+export function isRectEmpty(rect) {
+  return rect.right <= rect.left || rect.bottom <= rect.top;
+}
+
+export function expandRect(rect, margin) {
+  return {
+    left: rect.left - margin,
+    top: rect.top - margin,
+    right: rect.right + margin,
+    bottom: rect.bottom + margin,
+  };
+}
+
+/** The result is an empty rect if the arguments do not overlap. */
+export function intersectRects(first, second) {
+  return {
+    left: Math.max(first.left, second.left),
+    top: Math.max(first.top, second.top),
+    right: Math.min(first.right, second.right),
+    bottom: Math.min(first.bottom, second.bottom),
+  };
+}

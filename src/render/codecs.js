@@ -1,0 +1,13 @@
+import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { createCodecs } from './createCodecs.js';
+
+export const {
+  createImage,
+  decodeImage,
+  encodeImage,
+  readBitmap,
+  decodeBitmap,
+  encodeBitmap,
+  encodeMask,
+  decodeMask,
+} = createCodecs({ Skia, AlphaType, ColorType, ImageFormat });
