@@ -2,6 +2,7 @@
 
 export const MAX_WORKING_SIDE = 2048;
 export const MAX_EXPORT_SIDE = 4096;
+export const MAX_IMPORT_MEGAPIXELS = 250;
 export const THUMBNAIL_SIDE = 400;
 export const MIN_CROP_AREA = 16 * 16;
 export const MAX_HISTORY_STEPS = 30;
