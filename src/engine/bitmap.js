@@ -17,3 +17,21 @@ export function cropBitmap(bitmap, rect) {
   }
   return cropped;
 }
+
+/** Returns a view with one element per pixel. Supported CPUs are little-endian: 0xAABBGGRR. */
+export function getPixelWords({ width, height, data }) {
+  return new Uint32Array(data.buffer, data.byteOffset, width * height);
+}
+
+/** Multiplies the alpha of a pixel word by `coverage` / 255. A transparent result is 0. */
+export function scalePixelAlpha(pixel, coverage) {
+  const alpha = (((pixel >>> 24) * coverage) / 255 + 0.5) | 0;
+  return alpha === 0 ? 0 : (pixel & 0xffffff) | (alpha << 24);
+}
+
+/** Sets the RGB of the pixel words in [start, end) to 0 where their alpha is 0. */
+export function clearTransparentPixels(pixels, start, end) {
+  for (let index = start; index < end; index++) {
+    if (pixels[index] <= 0xffffff) pixels[index] = 0;
+  }
+}

@@ -26,3 +26,13 @@ export function intersectRects(first, second) {
     bottom: Math.min(first.bottom, second.bottom),
   };
 }
+
+/** Returns the smallest rect that contains all of `rects`, which must not be empty. */
+export function getBoundingRect(rects) {
+  return rects.reduce((bounds, rect) => ({
+    left: Math.min(bounds.left, rect.left),
+    top: Math.min(bounds.top, rect.top),
+    right: Math.max(bounds.right, rect.right),
+    bottom: Math.max(bounds.bottom, rect.bottom),
+  }));
+}

@@ -1,0 +1,119 @@
+// A lasso path is `[{ x, y }]` in photo pixels. It may cross itself or leave the photo.
+
+import { MIN_CROP_AREA } from '../constants/limits.js';
+import { clearTransparentPixels, createBitmap, getPixelWords, scalePixelAlpha } from './bitmap.js';
+import { traceLassoRows } from './lassoRows.js';
+import { getBoundingRect, getFullRect, intersectRects } from './rect.js';
+
+const MIN_POINT_COUNT = 3;
+
+// Absorbs the rounding error of a sum of pixel coverages.
+const AREA_EPSILON = 1e-6;
+
+// A narrower crossing counts as vertical, which avoids dividing by its width.
+const MIN_CROSSING_WIDTH = 1e-6;
+
+function getPathBounds(path) {
+  return getBoundingRect(
+    path.map(({ x, y }) => ({
+      left: Math.floor(x),
+      top: Math.floor(y),
+      right: Math.ceil(x),
+      bottom: Math.ceil(y),
+    })),
+  );
+}
+
+/** The integral of clamp(t, 0, 1) from 0 to `limit`. */
+function integrateRamp(limit) {
+  if (limit <= 0) return 0;
+  return limit < 1 ? (limit * limit) / 2 : limit - 0.5;
+}
+
+/** Returns the enclosed fraction of pixel `x`: the signed area to the right of each crossing. */
+function getCoverage(crossings, x) {
+  let signedArea = 0;
+  for (let index = 0; index < crossings.length; index++) {
+    const { minX, maxX, signedHeight } = crossings[index];
+    if (minX >= x + 1) continue;
+    if (maxX <= x) {
+      signedArea += signedHeight;
+    } else if (maxX - minX < MIN_CROSSING_WIDTH) {
+      signedArea += signedHeight * (x + 1 - minX);
+    } else {
+      const integral = integrateRamp(x + 1 - minX) - integrateRamp(x + 1 - maxX);
+      signedArea += (signedHeight * integral) / (maxX - minX);
+    }
+  }
+  return Math.min(Math.abs(signedArea), 1);
+}
+
+function isBesideOutside({ gaps }, x) {
+  for (let index = 0; index < gaps.length; index++) {
+    const gap = gaps[index];
+    if (gap.isOutside && gap.left <= x + 1 && gap.right >= x) return true;
+  }
+  return false;
+}
+
+/** Calls `visitSpan(y, left, right, coverage)` for the enclosed pixels inside `bounds`. */
+function visitEnclosedSpans(path, bounds, visitSpan) {
+  const getRow = traceLassoRows(path, getPathBounds(path));
+
+  function visitOutline(y, left, right) {
+    const [rowAbove, row, rowBelow] = [getRow(y - 1), getRow(y), getRow(y + 1)];
+    for (let x = left; x < right; x++) {
+      const isOnBoundary =
+        isBesideOutside(row, x) || isBesideOutside(rowAbove, x) || isBesideOutside(rowBelow, x);
+      visitSpan(y, x, x + 1, isOnBoundary ? getCoverage(row.crossings, x) : 1);
+    }
+  }
+
+  for (let y = bounds.top; y < bounds.bottom; y++) {
+    let outlineLeft = bounds.left;
+    for (const gap of getRow(y).gaps) {
+      visitOutline(y, outlineLeft, Math.min(gap.left, bounds.right));
+      const left = Math.max(gap.left, bounds.left);
+      const right = Math.min(gap.right, bounds.right);
+      if (!gap.isOutside && left < right) visitSpan(y, left, right, 1);
+      outlineLeft = Math.max(gap.right, bounds.left);
+    }
+  }
+}
+
+/** Returns the bounding box of `path` in whole pixels, clipped to the photo. */
+export function getLassoBounds(path, photoSize) {
+  return intersectRects(getPathBounds(path), getFullRect(photoSize));
+}
+
+/** Returns whether `path` encloses at least MIN_CROP_AREA pixels of the photo. */
+export function isLassoValid(path, photoSize) {
+  if (path.length < MIN_POINT_COUNT) return false;
+  let area = 0;
+  visitEnclosedSpans(path, getLassoBounds(path, photoSize), (y, left, right, coverage) => {
+    area += (right - left) * coverage;
+  });
+  return area + AREA_EPSILON >= MIN_CROP_AREA;
+}
+
+/**
+ * Returns the part of `source` within the bounds of a valid `path`. Everything that the path
+ * encloses is kept, with an anti-aliased boundary, and transparent pixels are 0,0,0,0.
+ */
+export function cropToLasso(source, path) {
+  const bounds = getLassoBounds(path, source);
+  const cropped = createBitmap(bounds.right - bounds.left, bounds.bottom - bounds.top);
+  const sourcePixels = getPixelWords(source);
+  const croppedPixels = getPixelWords(cropped);
+  visitEnclosedSpans(path, bounds, (y, left, right, coverage) => {
+    const sourceStart = y * source.width + left;
+    const start = (y - bounds.top) * cropped.width + left - bounds.left;
+    if (coverage < 1) {
+      croppedPixels[start] = scalePixelAlpha(sourcePixels[sourceStart], coverage * 255);
+    } else {
+      croppedPixels.set(sourcePixels.subarray(sourceStart, sourceStart + right - left), start);
+      clearTransparentPixels(croppedPixels, start, start + right - left);
+    }
+  });
+  return cropped;
+}

@@ -1,0 +1,105 @@
+import { createMaskedImage } from './maskedImage.js';
+import { createMaskHistory } from './maskHistory.js';
+import { decontaminateColors } from './matting/decontaminateColors.js';
+import { getFullRect } from './rect.js';
+import { createTileIndex } from './tileIndex.js';
+import { createTileSet } from './tileSet.js';
+
+/**
+ * Keeps everything that depends on the mask consistent with it: the subject, the history, the tile
+ * index and the rects to redraw. A step reports its writes and is then committed or rolled back.
+ */
+export function createMaskDocument(image, initialMask) {
+  const maskedImage = createMaskedImage(image, initialMask);
+  const { mask, subject } = maskedImage;
+  const history = createMaskHistory(maskedImage);
+  const tileIndex = createTileIndex(maskedImage);
+  const stepTiles = createTileSet(image);
+  const dirtyTiles = createTileSet(image);
+  const contaminatedTiles = createTileSet(image);
+  let isBaseMaskFullyKept = !initialMask || maskedImage.isFullyKept();
+  let revision = 0;
+
+  if (!isBaseMaskFullyKept) contaminatedTiles.addRects([getFullRect(image)]);
+
+  function invalidateRects(rects) {
+    dirtyTiles.addRects(rects);
+    contaminatedTiles.addRects(rects);
+    tileIndex.invalidateRects(rects);
+  }
+
+  function composeRects(rects) {
+    rects.forEach(maskedImage.composeRect);
+    invalidateRects(rects);
+  }
+
+  /** Reports that the step wrote both the mask and the subject in `rects`. */
+  function markRectsChanged(rects) {
+    stepTiles.addRects(rects);
+    invalidateRects(rects);
+  }
+
+  /** Reports that the step wrote only the mask in `rects`, and updates the subject there. */
+  function publishRects(rects) {
+    stepTiles.addRects(rects);
+    composeRects(rects);
+  }
+
+  function rollBackStep() {
+    const rects = stepTiles.takeRects();
+    history.rollBack(rects);
+    composeRects(rects);
+  }
+
+  /** A step that changed no visible pixel adds no history and leaves the mask as it was. */
+  function commitStep() {
+    const rects = stepTiles.takeRects();
+    if (history.commit(rects)) revision++;
+    else history.rollBack(rects);
+  }
+
+  function publishRevision(rects) {
+    composeRects(rects);
+    revision++;
+  }
+
+  function reset() {
+    maskedImage.restoreSpan(0, mask.length);
+    history.clear();
+    invalidateRects([getFullRect(image)]);
+    stepTiles.clear();
+    contaminatedTiles.clear();
+    isBaseMaskFullyKept = true;
+    revision++;
+  }
+
+  /** Updates the colors of partly kept pixels. If abandoned, the next call covers the same rects. */
+  function* decontaminateSubject() {
+    const rects = contaminatedTiles.getRects();
+    if (rects.length === 0) return;
+    dirtyTiles.addRects(yield* decontaminateColors({ image, mask, subject, rects }));
+    contaminatedTiles.clear();
+  }
+
+  return {
+    maskedImage,
+    tileIndex,
+    committedMask: history.committedMask,
+    /** Includes `rects` in the step before it writes there, so that a rollback covers them. */
+    reserveRects: stepTiles.addRects,
+    markRectsChanged,
+    publishRects,
+    rollBackStep,
+    commitStep,
+    undo: () => publishRevision(history.undo()),
+    redo: () => publishRevision(history.redo()),
+    removeLastStep: () => publishRevision(history.removeLastStep()),
+    reset,
+    decontaminateSubject,
+    takeDirtyRects: dirtyTiles.takeRects,
+    canUndo: history.canUndo,
+    canRedo: history.canRedo,
+    isPristine: () => isBaseMaskFullyKept && !history.canUndo() && !history.canRedo(),
+    getRevision: () => revision,
+  };
+}

@@ -1,0 +1,202 @@
+import { createBrushStroke } from './brushStroke.js';
+import { createMagicBrushStroke } from './magicBrushStroke.js';
+import { eraseSimilarPixels } from './magicTap.js';
+import { createMaskDocument } from './maskDocument.js';
+import { completeMagicBrush, isolateSubject, softenSelection } from './slicedEdits.js';
+
+const STROKE_FACTORIES = {
+  erase: createBrushStroke,
+  fill: createBrushStroke,
+  magicBrush: createMagicBrushStroke,
+};
+
+/**
+ * Creates the editor of one working image. `mask` defaults to all 255. An edit shows its plain
+ * result in `subject` at once; `runSlice` or `settle` then refines it within the same undo step.
+ * Points and sizes are in image pixels.
+ */
+export function createMaskEditor({ image, mask }) {
+  const maskDocument = createMaskDocument(image, mask);
+  const { maskedImage, tileIndex } = maskDocument;
+  let pendingWork = mask ? maskDocument.decontaminateSubject() : null;
+  // True while the pending work holds a visible change that is not in the history yet.
+  let hasPendingStep = false;
+  let stroke = null;
+  let lastTap = null;
+  let autoStatus = 'idle';
+  let autoProgress = 0;
+
+  function runPendingSlice() {
+    try {
+      const { done, value } = pendingWork.next();
+      if (done) pendingWork = null;
+      else if (autoStatus === 'running' && value > autoProgress) autoProgress = value;
+    } catch (error) {
+      discardStep();
+      pendingWork = null;
+      throw error;
+    } finally {
+      if (!pendingWork && autoStatus === 'running') autoStatus = 'idle';
+    }
+  }
+
+  /** Runs one slice of refinement, or else of idle preparation. Returns true while work remains. */
+  function runSlice() {
+    if (pendingWork) runPendingSlice();
+    else if (!stroke) tileIndex.prepareNextBand();
+    return pendingWork !== null || (!stroke && !tileIndex.isPrepared());
+  }
+
+  function settle() {
+    while (pendingWork) runPendingSlice();
+  }
+
+  function discardStep() {
+    stroke = null;
+    hasPendingStep = false;
+    maskDocument.rollBackStep();
+    pendingWork = maskDocument.decontaminateSubject();
+  }
+
+  function finishPreviousEdit() {
+    endStroke();
+    settle();
+    autoStatus = 'idle';
+    autoProgress = 0;
+  }
+
+  /** Runs the generator `refinement`, if any, and then commits the step. */
+  function* completeStep(refinement) {
+    if (refinement) yield* refinement;
+    maskDocument.commitStep();
+    hasPendingStep = false;
+    yield;
+    yield* maskDocument.decontaminateSubject();
+  }
+
+  function beginStroke(point, options) {
+    const createStroke = STROKE_FACTORIES[options.tool];
+    if (!createStroke) throw new RangeError(`Unknown stroke tool: ${options.tool}`);
+    finishPreviousEdit();
+    const painter = createStroke(maskedImage, options);
+    stroke = { painter, options, points: [], hasPainted: false };
+    extendStroke([point]);
+  }
+
+  function extendStroke(points) {
+    if (!stroke) return;
+    const segments = points.map((end) => {
+      const start = stroke.points[stroke.points.length - 1] ?? end;
+      stroke.points.push(end);
+      return { start, end };
+    });
+    const rects = stroke.painter.addSegments(segments);
+    if (rects.length > 0) stroke.hasPainted = true;
+    maskDocument.markRectsChanged(rects);
+  }
+
+  function endStroke() {
+    if (!stroke) return;
+    if (stroke.options.tool === 'magicBrush') {
+      hasPendingStep = stroke.hasPainted;
+      pendingWork = completeStep(completeMagicBrush(maskDocument, stroke));
+    } else {
+      maskDocument.commitStep();
+      pendingWork = maskDocument.decontaminateSubject();
+    }
+    stroke = null;
+    releaseLastTap();
+  }
+
+  function cancelStroke() {
+    if (stroke) discardStep();
+  }
+
+  function performTap(tap) {
+    const bounds = eraseSimilarPixels(maskedImage, tileIndex, tap);
+    lastTap = bounds && { ...tap, baseRevision: maskDocument.getRevision() };
+    if (!bounds) return;
+    maskDocument.markRectsChanged([bounds]);
+    hasPendingStep = true;
+    pendingWork = completeStep(tap.smartEdges ? softenSelection(maskDocument, bounds) : null);
+  }
+
+  function applyMagicTap(point, options) {
+    finishPreviousEdit();
+    performTap({ ...options, point });
+  }
+
+  /** Repeats the last tap at `intensity`, replacing its undo step. */
+  function adjustLastTap(intensity) {
+    if (!lastTap || stroke || intensity === lastTap.intensity) return;
+    if (maskDocument.getRevision() === lastTap.baseRevision) discardStep();
+    else maskDocument.removeLastStep();
+    performTap({ ...lastTap, intensity });
+  }
+
+  function releaseLastTap() {
+    lastTap = null;
+  }
+
+  function* runAuto(options) {
+    const hasSubject = yield* isolateSubject(maskDocument, options);
+    if (!hasSubject) autoStatus = 'noSubject';
+  }
+
+  function applyAuto(options) {
+    finishPreviousEdit();
+    releaseLastTap();
+    autoStatus = 'running';
+    pendingWork = completeStep(runAuto(options));
+  }
+
+  function traverseHistory(canTraverse, traverse) {
+    finishPreviousEdit();
+    releaseLastTap();
+    if (!canTraverse()) return;
+    traverse();
+    pendingWork = maskDocument.decontaminateSubject();
+  }
+
+  function reset() {
+    discardStep();
+    if (!maskDocument.isPristine()) maskDocument.reset();
+    finishPreviousEdit();
+    releaseLastTap();
+  }
+
+  function getState() {
+    return {
+      canUndo: hasPendingStep || maskDocument.canUndo(),
+      canRedo: !hasPendingStep && maskDocument.canRedo(),
+      isPristine: !hasPendingStep && maskDocument.isPristine(),
+      isStroking: stroke !== null,
+      isSettled: pendingWork === null,
+      lastTapIntensity: lastTap?.intensity ?? null,
+      autoStatus,
+      autoProgress,
+      revision: maskDocument.getRevision(),
+    };
+  }
+
+  return {
+    image,
+    mask: maskedImage.mask,
+    subject: maskedImage.subject,
+    beginStroke,
+    extendStroke,
+    endStroke,
+    cancelStroke,
+    applyMagicTap,
+    adjustLastTap,
+    releaseLastTap,
+    applyAuto,
+    undo: () => traverseHistory(maskDocument.canUndo, maskDocument.undo),
+    redo: () => traverseHistory(maskDocument.canRedo, maskDocument.redo),
+    reset,
+    runSlice,
+    settle,
+    takeDirtyRects: maskDocument.takeDirtyRects,
+    getState,
+  };
+}
