@@ -1,0 +1,98 @@
+import { cutBand } from './bandCut.js';
+import { createBoundaryBand } from './boundaryBand.js';
+import { processRows, VOID } from './cellGrid.js';
+import { createLabelMap, SUBJECT_LABEL } from './labelMap.js';
+import { createLocalColorModel } from './localColorModel.js';
+import { processInSlices } from './slices.js';
+
+const BAND_RADIUS = 2;
+const FIRST_RADIUS = 2;
+const LEVEL_RATIO = 3;
+// Log odds in favor of the previous level's label.
+const PREVIOUS_LABEL_WEIGHT = 0.2;
+const COLOR_WEIGHT = 1;
+const NODES_PER_SLICE = 2000;
+
+/**
+ * Turns the labels of a cell grid into a label map of `image`. The boundary is cut again in a
+ * narrow band at each finer level (Lombaert, Sun, Grady and Xu, "A Multilevel Banded Graph Cuts
+ * Method for Fast Image Segmentation", 2005).
+ */
+export function* refineBoundary(image, grid, cellLabels) {
+  const labelMap = yield* createLabelMap(image, grid, cellLabels);
+  const scoreColor = createLocalColorModel(grid, cellLabels);
+  let points = yield* findGridBoundary(grid, cellLabels);
+  for (const cellSize of getLevelCellSizes(grid.cellSize)) {
+    const radius = cellSize === grid.cellSize ? FIRST_RADIUS : BAND_RADIUS;
+    const band = yield* createBoundaryBand({ image, points, cellSize, radius });
+    const { scores, previousLabels } = yield* scoreBand({ image, labelMap, band, scoreColor });
+    const labels = yield* cutBand(band, scores, previousLabels);
+    points = yield* paintBand({ image, labelMap, band, labels });
+  }
+  return labelMap;
+}
+
+function getLevelCellSizes(cellSize) {
+  return cellSize === 1 ? [1] : [cellSize, ...getLevelCellSizes(Math.ceil(cellSize / LEVEL_RATIO))];
+}
+
+function* findGridBoundary(grid, cellLabels) {
+  const { width, left, top, cellSize, kinds } = grid;
+  const points = [];
+  yield* processRows(grid, (row) => {
+    for (let column = 1, cell = row * width + 1; column < width - 1; column++, cell++) {
+      const label = cellLabels[cell];
+      const isBoundary =
+        (label !== cellLabels[cell - 1] && kinds[cell - 1] !== VOID) ||
+        (label !== cellLabels[cell - width] && kinds[cell - width] !== VOID);
+      if (isBoundary && kinds[cell] !== VOID)
+        points.push(left + column * cellSize, top + row * cellSize);
+    }
+  });
+  return points;
+}
+
+function* scoreBand({ image, labelMap, band, scoreColor }) {
+  const { width, height } = image;
+  const { count, cellSize, lefts, tops, colors, isOpaque } = band;
+  const centerOffset = cellSize >> 1;
+  const scores = new Float32Array(count);
+  const previousLabels = new Uint8Array(count);
+  yield* processInSlices(count, NODES_PER_SLICE, (start, end) => {
+    for (let node = start; node < end; node++) {
+      const x = lefts[node] + centerOffset < width ? lefts[node] + centerOffset : width - 1;
+      const y = tops[node] + centerOffset < height ? tops[node] + centerOffset : height - 1;
+      const label = labelMap[y * width + x];
+      const colorScore = isOpaque[node] ? COLOR_WEIGHT * scoreColor(x, y, colors, node) : 0;
+      previousLabels[node] = label;
+      scores[node] = colorScore + (label ? PREVIOUS_LABEL_WEIGHT : -PREVIOUS_LABEL_WEIGHT);
+    }
+  });
+  return { scores, previousLabels };
+}
+
+/** Writes the band's labels to `labelMap` and returns the points of the new boundary. */
+function* paintBand({ image, labelMap, band, labels }) {
+  const { width, height } = image;
+  const { count, cellSize, lefts, tops, slots, nodeTable, tableWidth } = band;
+  const points = [];
+  yield* processInSlices(count, NODES_PER_SLICE, (start, end) => {
+    for (let node = start; node < end; node++) {
+      const label = labels[node];
+      const left = lefts[node];
+      const top = tops[node];
+      const right = left + cellSize < width ? left + cellSize : width;
+      const bottom = top + cellSize < height ? top + cellSize : height;
+      for (let y = top; y < bottom; y++) {
+        labelMap.fill(label * SUBJECT_LABEL, y * width + left, y * width + right);
+      }
+      const leftNode = nodeTable[slots[node] - 1] - 1;
+      const upperNode = nodeTable[slots[node] - tableWidth] - 1;
+      const isBoundary =
+        (leftNode >= 0 && labels[leftNode] !== label) ||
+        (upperNode >= 0 && labels[upperNode] !== label);
+      if (isBoundary) points.push(left, top);
+    }
+  });
+  return points;
+}
