@@ -1,11 +1,11 @@
 import { warnOnFailure } from '../../utils/warnOnFailure.js';
 import { deleteUnreferencedFiles } from './projectFiles.js';
-import { getRecordKey } from './projectRecord.js';
+import { getRecordKey, serializeRecord } from './projectRecord.js';
 
 /** A null `record` removes the stored one. */
 function writeRecord(storage, projectId, record) {
   const key = getRecordKey(projectId);
-  return record ? storage.setItem(key, JSON.stringify(record)) : storage.removeItem(key);
+  return record ? storage.setItem(key, serializeRecord(record)) : storage.removeItem(key);
 }
 
 /**

@@ -13,6 +13,10 @@ import { createIntegerSchema, createJsonSchema } from './schemas.js';
 const FORMAT_VERSION = 1;
 const RECORD_KEY_PREFIX = 'project:';
 
+// AsyncStorage on iOS writes a value of more than 1024 characters atomically to its own file. It
+// is not atomic when a shorter value replaces such a value, so every record is padded to this length.
+const MIN_RECORD_LENGTH = 1025;
+
 const finiteNumber = v.pipe(v.number(), v.finite());
 const timestamp = v.pipe(v.string(), v.isoTimestamp());
 const nonEmptyString = v.pipe(v.string(), v.nonEmpty());
@@ -82,6 +86,10 @@ export async function listRecordIds(storage) {
   return keys
     .filter((key) => key.startsWith(RECORD_KEY_PREFIX))
     .map((key) => key.slice(RECORD_KEY_PREFIX.length));
+}
+
+export function serializeRecord(record) {
+  return JSON.stringify(record).padEnd(MIN_RECORD_LENGTH);
 }
 
 /** Throws DAMAGED_PROJECT unless `text` is a valid record of `projectId`. */

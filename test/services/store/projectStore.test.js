@@ -42,10 +42,14 @@ describe('createProject', () => {
   test('stores the record under project:<id> and its id in projectIndex', async () => {
     const record = await createNewProject(store);
 
-    expect(Object.fromEntries(disk.items)).toEqual({
-      [`project:${record.id}`]: JSON.stringify(record),
-      projectIndex: JSON.stringify([record.id]),
-    });
+    expect(JSON.parse(disk.items.get(`project:${record.id}`))).toEqual(record);
+    expect(JSON.parse(disk.items.get('projectIndex'))).toEqual([record.id]);
+  });
+
+  test('pads the record past the inline threshold of AsyncStorage on iOS', async () => {
+    const { id } = await createNewProject(store);
+
+    expect(disk.items.get(`project:${id}`).length).toBeGreaterThan(1024);
   });
 
   test('stores the source at sourceUri', async () => {

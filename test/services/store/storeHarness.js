@@ -37,3 +37,9 @@ export async function createEditingProject(store) {
     files: encodeFiles({ working: 'working', mask: 'mask' }),
   });
 }
+
+/** Replaces console.warn with a mock in each test of the calling file. */
+export function mockConsoleWarn() {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterEach(() => jest.restoreAllMocks());
+}
