@@ -1,4 +1,5 @@
 import { AppError, ErrorCode } from '../utils/AppError.js';
+import { convertPixels, createTemplateBitmap } from './convertPixels.js';
 import { withResources } from './withResources.js';
 
 const JPEG_QUALITY = 95;
@@ -10,6 +11,8 @@ const JPEG_QUALITY = 95;
  */
 export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
   const rgbaLayout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const premultipliedLayout = { ...rgbaLayout, alphaType: AlphaType.Premul };
+  const opaqueLayout = { ...rgbaLayout, alphaType: AlphaType.Opaque };
   const grayLayout = { colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
   const imageFormats = { png: ImageFormat.PNG, jpeg: ImageFormat.JPEG };
 
@@ -31,7 +34,7 @@ export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
     return image;
   }
 
-  function decodeImage(bytes) {
+  function decodeUnconvertedImage(bytes) {
     const image = withResources((track) =>
       Skia.Image.MakeImageFromEncoded(track(createSkiaData(bytes))),
     );
@@ -41,6 +44,17 @@ export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
     return image;
   }
 
+  /** Returns the image in sRGB, whatever color profile `bytes` has. */
+  function decodeImage(bytes) {
+    const { pixels, layout } = withResources((track) => {
+      const image = track(decodeUnconvertedImage(bytes));
+      // Skia decodes a PNG that has no color profile as sRGB.
+      const srgbTemplate = track(decodeUnconvertedImage(encodeBitmap(createTemplateBitmap(image))));
+      return convertPixels(image, srgbTemplate);
+    });
+    return createImage(pixels, layout);
+  }
+
   /** `format` is 'png' or 'jpeg'. The JPEG encoder ignores alpha. */
   function encodeImage(image, format) {
     const bytes = image.encodeToBytes(imageFormats[format], JPEG_QUALITY);
@@ -48,21 +62,32 @@ export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
     return bytes;
   }
 
-  function readBitmap(image) {
+  function readBitmap(image, layout = rgbaLayout) {
     const size = { width: image.width(), height: image.height() };
-    // Native decoding is lazy, so invalid pixel data is first detected here.
-    const data = image.readPixels(0, 0, { ...size, ...rgbaLayout });
+    const data = image.readPixels(0, 0, { ...size, ...layout });
     if (!data) throw new AppError(ErrorCode.UNREADABLE_IMAGE, 'readPixels returned null');
     return { ...size, data };
+  }
+
+  /** Converts a bitmap to an image that Skia can scale without darkening translucent edges. */
+  function createPremultipliedImage(bitmap) {
+    const premultiplied = withResources((track) =>
+      readBitmap(track(createImage(bitmap)), premultipliedLayout),
+    );
+    return createImage(premultiplied, premultipliedLayout);
   }
 
   function decodeBitmap(bytes) {
     return withResources((track) => readBitmap(track(decodeImage(bytes))));
   }
 
-  /** PNG output is lossless: the pixels never pass through a premultiplied surface. */
-  function encodeBitmap(bitmap, format = 'png') {
-    return withResources((track) => encodeImage(track(createImage(bitmap)), format));
+  /**
+   * PNG output is lossless: the pixels never pass through a premultiplied surface. `isOpaque`
+   * leaves out the alpha channel, which encodes faster.
+   */
+  function encodeBitmap(bitmap, { format = 'png', isOpaque = false } = {}) {
+    const layout = isOpaque ? opaqueLayout : rgbaLayout;
+    return withResources((track) => encodeImage(track(createImage(bitmap, layout)), format));
   }
 
   /** Encodes one byte per pixel as an 8-bit grayscale PNG. */
@@ -73,15 +98,17 @@ export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
   }
 
   function decodeMask(bytes) {
-    const { width, height, data } = decodeBitmap(bytes);
+    const { width, height, data } = withResources((track) =>
+      readBitmap(track(decodeUnconvertedImage(bytes))),
+    );
     // Converting each little-endian RGBA word to a byte keeps the red channel.
     return new Uint8Array(new Uint32Array(data.buffer, 0, width * height));
   }
 
   return {
     createImage,
+    createPremultipliedImage,
     decodeImage,
-    encodeImage,
     readBitmap,
     decodeBitmap,
     encodeBitmap,

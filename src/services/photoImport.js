@@ -38,7 +38,10 @@ export async function takePendingPhoto({ storage, picker }) {
   return asset && { asset, ...v.parse(pendingPickTextSchema, text) };
 }
 
-/** Returns `asset` as an upright sRGB PNG without metadata, at most `maxSide` pixels long. */
+/**
+ * Returns `asset` as an upright PNG, at most `maxSide` pixels long. Its only metadata is a color
+ * profile, which src/render/codecs.js converts to sRGB. An asset can be imported once.
+ */
 export function importPhoto({ images }, asset, maxSide) {
   return images.normalizeImage(asset, maxSide);
 }
