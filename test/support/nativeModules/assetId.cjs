@@ -1,0 +1,2 @@
+// Stands for an imported image. Metro turns one into its numeric id in the asset registry.
+module.exports = 1;
