@@ -3,8 +3,8 @@ import { createCodecs } from './createCodecs.js';
 
 export const {
   createImage,
+  createPremultipliedImage,
   decodeImage,
-  encodeImage,
   readBitmap,
   decodeBitmap,
   encodeBitmap,

@@ -7,7 +7,6 @@ export const ErrorCode = {
   IMAGE_TOO_LARGE: 'imageTooLarge',
   STORAGE_FULL: 'storageFull',
   DAMAGED_PROJECT: 'damagedProject',
-  CROP_TOO_SMALL: 'cropTooSmall',
   EMPTY_SUBJECT: 'emptySubject',
 };
 

@@ -14,3 +14,7 @@ export function limitSize({ width, height }, maxSide) {
     height: Math.max(1, Math.round(height * scale)),
   };
 }
+
+export function getRectSize({ left, top, right, bottom }) {
+  return { width: right - left, height: bottom - top };
+}

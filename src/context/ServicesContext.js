@@ -1,0 +1,13 @@
+// The device services (storage, picker, photo library, sharing) that the entry point hands in.
+
+import { createContext, use } from 'react';
+
+const ServicesContext = createContext(null);
+
+export function ServicesProvider({ services, children }) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices() {
+  return use(ServicesContext);
+}
