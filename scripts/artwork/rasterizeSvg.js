@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-/** Returns a sharp pipeline of `width` × `height` pixels that shows `viewBox` of the SVG `markup`. */
+/** Returns a sharp pipeline that draws `viewBox` of the SVG `markup` at `width` × `height`. */
 export function rasterizeSvg({ width, height, viewBox, markup }) {
   const attributes = `width="${width}" height="${height}" viewBox="${viewBox.join(' ')}"`;
   return sharp(
