@@ -5,7 +5,7 @@ import { warnOnFailure } from '../utils/warnOnFailure.js';
 
 const DAMAGED_SUMMARY = { isDamaged: true };
 
-/** Returns `{ updatedAt, thumbnailUri }`, `{ isDamaged }`, or an empty object while loading. */
+/** Returns `{ project, thumbnailUri }`, `{ isDamaged }`, or an empty object while loading. */
 export function useProjectSummary(projectId) {
   const { storage } = useServices();
   const { store } = useProjects();
@@ -15,8 +15,8 @@ export function useProjectSummary(projectId) {
     let latestRequestId = 0;
 
     async function loadSummary() {
-      const { updatedAt, thumbnailUri } = await store.loadProject(projectId);
-      return { updatedAt, thumbnailUri: await storage.getFileUri(thumbnailUri) };
+      const project = await store.loadProject(projectId);
+      return { project, thumbnailUri: await storage.getFileUri(project.thumbnailUri) };
     }
 
     async function refreshSummary() {

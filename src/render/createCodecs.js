@@ -12,7 +12,6 @@ const JPEG_QUALITY = 95;
 export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
   const rgbaLayout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const premultipliedLayout = { ...rgbaLayout, alphaType: AlphaType.Premul };
-  const opaqueLayout = { ...rgbaLayout, alphaType: AlphaType.Opaque };
   const grayLayout = { colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
   const imageFormats = { png: ImageFormat.PNG, jpeg: ImageFormat.JPEG };
 
@@ -81,13 +80,9 @@ export function createCodecs({ Skia, AlphaType, ColorType, ImageFormat }) {
     return withResources((track) => readBitmap(track(decodeImage(bytes))));
   }
 
-  /**
-   * PNG output is lossless: the pixels never pass through a premultiplied surface. `isOpaque`
-   * leaves out the alpha channel, which encodes faster.
-   */
-  function encodeBitmap(bitmap, { format = 'png', isOpaque = false } = {}) {
-    const layout = isOpaque ? opaqueLayout : rgbaLayout;
-    return withResources((track) => encodeImage(track(createImage(bitmap, layout)), format));
+  /** PNG output is lossless: the pixels never pass through a premultiplied surface. */
+  function encodeBitmap(bitmap, format = 'png') {
+    return withResources((track) => encodeImage(track(createImage(bitmap)), format));
   }
 
   /** Encodes one byte per pixel as an 8-bit grayscale PNG. */

@@ -1,4 +1,3 @@
-import { AlphaType } from '@shopify/react-native-skia';
 import { DEFAULT_ADJUSTMENTS } from '../constants/defaults.js';
 import { PHOTO_COLORS } from '../constants/theme.js';
 import { cropBitmap } from '../engine/bitmap.js';
@@ -10,10 +9,6 @@ function showsSubjectUnchanged({ adjustments, backgroundColor, backgroundImage }
   return hasSameFields(adjustments, DEFAULT_ADJUSTMENTS) && !backgroundColor && !backgroundImage;
 }
 
-function hasOpaqueBackground({ backgroundColor, backgroundImage }) {
-  return backgroundColor !== null || backgroundImage?.getImageInfo().alphaType === AlphaType.Opaque;
-}
-
 /**
  * Encodes `scene` at its own size. `format` is 'png' or 'jpeg'. `trimRect`, if not null, is the
  * part of a PNG to keep.
@@ -21,11 +16,9 @@ function hasOpaqueBackground({ backgroundColor, backgroundImage }) {
 export function encodeScene(scene, { format, trimRect }) {
   if (format === 'jpeg') {
     const flattened = rasterizeScene(scene, { baseColor: PHOTO_COLORS.white });
-    return encodeBitmap(flattened, { format, isOpaque: true });
+    return encodeBitmap(flattened, format);
   }
   // A phone's surfaces premultiply, so the lossless case must bypass rasterization.
   const bitmap = showsSubjectUnchanged(scene) ? scene.subject.bitmap : rasterizeScene(scene);
-  return encodeBitmap(trimRect ? cropBitmap(bitmap, trimRect) : bitmap, {
-    isOpaque: hasOpaqueBackground(scene),
-  });
+  return encodeBitmap(trimRect ? cropBitmap(bitmap, trimRect) : bitmap);
 }

@@ -80,6 +80,7 @@ export default function EditorScreen({ navigation }) {
       </Header>
       <CanvasArea
         label={t('editor.canvas')}
+        hasMargin={isAdjusting}
         overlay={
           !isAdjusting && (
             <ViewControls camera={camera} backdrop={backdrop} onChangeBackdrop={setBackdrop} />

@@ -61,5 +61,5 @@ const createStyles = ({ colors }) => ({
   item: { width: ITEM_WIDTH, gap: 2 },
   ring: { padding: 2, borderRadius: 16, borderWidth: 2.5, borderColor: 'transparent' },
   selected: { borderColor: colors.accent },
-  thumbnail: { width: 64, height: 64, borderRadius: 12 },
+  thumbnail: { width: 64, height: 64, borderRadius: 12, borderWidth: 1, borderColor: colors.line },
 });

@@ -1,15 +1,20 @@
 // A full-size text button. `variant` is 'primary', 'secondary' or 'danger'.
 
 import { Button } from 'react-native-paper';
-import { DISABLED_OPACITY, MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/theme.js';
+import {
+  DISABLED_OPACITY,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  TEXT_STYLES,
+} from '../../constants/theme.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import Icon from './Icon.js';
 
 const VARIANT_COLORS = {
-  primary: { fill: 'accent', text: 'onAccent' },
-  secondary: { fill: 'panel', text: 'text' },
-  danger: { fill: 'danger', text: 'onDanger' },
+  primary: { fill: 'accent', border: 'accent', text: 'onAccent' },
+  secondary: { fill: 'panel', border: 'line', text: 'text' },
+  danger: { fill: 'danger', border: 'danger', text: 'onDanger' },
 };
 
 export default function AppButton({
@@ -23,7 +28,7 @@ export default function AppButton({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { fill, text } = VARIANT_COLORS[variant];
+  const { fill, border, text } = VARIANT_COLORS[variant];
   return (
     <Button
       mode="contained"
@@ -37,7 +42,7 @@ export default function AppButton({
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
       style={[
         styles.button,
-        styles[variant],
+        { borderColor: colors[border] },
         isLarge && styles.large,
         disabled && styles.disabled,
         style,
@@ -50,12 +55,12 @@ export default function AppButton({
   );
 }
 
-const createStyles = ({ colors, shadows }) => ({
-  button: { borderRadius: 12 },
-  secondary: { boxShadow: `inset 0 0 0 1px ${colors.line}` },
+const createStyles = ({ shadows }) => ({
+  button: { borderRadius: 12, borderWidth: 1 },
+
   large: { borderRadius: 16, boxShadow: shadows.glow },
   disabled: { opacity: DISABLED_OPACITY },
-  content: { minHeight: 46 },
-  largeContent: { minHeight: 52 },
+  content: { minHeight: MIN_TOUCH_SIZE },
+  largeContent: { minHeight: 50 },
   label: { marginHorizontal: 8 },
 });

@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,7 @@ export default function BottomSheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height * maxHeightFraction;
   const styles = useStyles(createStyles);
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onDismiss);
   return (
     <Portal>
       <Modal
@@ -52,17 +54,21 @@ export default function BottomSheet({
           onLayout={onLayout}
           style={[styles.sheet, { maxHeight }, visible ? SLIDE_IN : SLIDE_OUT]}
         >
-          <View style={styles.grabber} />
-          <View style={styles.header}>
-            <View style={styles.leftAction}>{leftAction}</View>
-            <AppText variant="title" role="heading" isCompact>
-              {title}
-            </AppText>
-            <View style={styles.rightAction}>{rightAction}</View>
-          </View>
+          <GestureDetector gesture={swipeDown}>
+            <View collapsable={false}>
+              <View style={styles.grabber} />
+              <View style={styles.header}>
+                <View style={styles.leftAction}>{leftAction}</View>
+                <AppText variant="title" role="heading" isCompact>
+                  {title}
+                </AppText>
+                <View style={styles.rightAction}>{rightAction}</View>
+              </View>
+            </View>
+          </GestureDetector>
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 8 }]}
           >
             {children}
           </ScrollView>
@@ -93,7 +99,7 @@ const createStyles = ({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: GUTTER,
-    paddingBottom: 4,
+    paddingBottom: 8,
   },
   leftAction: { flex: 1, alignItems: 'flex-start' },
   rightAction: { flex: 1, alignItems: 'flex-end' },

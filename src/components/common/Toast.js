@@ -30,6 +30,7 @@ export default function Toast() {
         onDismiss={feedback.dismissToast}
         wrapperStyle={styles.wrapper}
         style={styles.snackbar}
+        contentStyle={styles.content}
       >
         <AppText variant="label" color="page" style={styles.text}>
           {message}
@@ -42,6 +43,7 @@ export default function Toast() {
 const createStyles = ({ shadows }) => ({
   layer: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   wrapper: { position: 'relative', alignItems: 'center', paddingBottom: 0 },
-  snackbar: { width: '90%', maxWidth: 360, borderRadius: 14, boxShadow: shadows.floating },
+  snackbar: { maxWidth: 288, borderRadius: 24, boxShadow: shadows.floating },
+  content: { flex: -1, marginHorizontal: 24 },
   text: { textAlign: 'center' },
 });

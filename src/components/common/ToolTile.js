@@ -29,7 +29,7 @@ export default function ToolTile({
         variant="tile"
         color={isSelected ? 'text' : 'secondaryText'}
         isCompact
-        numberOfLines={1}
+
         style={styles.label}
       >
         {label}
@@ -41,6 +41,5 @@ export default function ToolTile({
 const styles = StyleSheet.create({
   cell: { flex: 1, gap: 4 },
   tile: { width: 52 },
-  // A long label may overhang its cell on a narrow screen.
-  label: { width: 96, maxWidth: 96, textAlign: 'center', pointerEvents: 'none' },
+  label: { paddingHorizontal: 1, textAlign: 'center' },
 });

@@ -63,7 +63,7 @@ const createStyles = ({ colors }) => ({
   close: { marginLeft: -4 },
   preview: {
     height: BRUSH_SIZE_RANGE.max + 12,
-    marginTop: 4,
+
     marginBottom: 16,
     alignItems: 'center',
     justifyContent: 'center',
@@ -71,5 +71,5 @@ const createStyles = ({ colors }) => ({
     backgroundColor: colors.panel,
   },
   brush: { borderRadius: BRUSH_SIZE_RANGE.max, backgroundColor: colors.accent },
-  switches: { gap: 10, paddingBottom: 6 },
+  switches: { gap: 10, paddingBottom: 10 },
 });

@@ -1,14 +1,14 @@
 // A project in Home's grid: its result on a checkerboard, and the date of the last edit.
 
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { useProjectSummary } from '../../hooks/useProjectSummary.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import Touchable from '../common/Touchable.js';
-import Checkerboard from './Checkerboard.js';
+import ProjectThumbnail from './ProjectThumbnail.js';
 
 const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' };
 
@@ -16,10 +16,9 @@ export default function ProjectCard({ projectId, size, onOpen, onDelete }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { updatedAt, thumbnailUri, isDamaged } = useProjectSummary(projectId);
-  const date = updatedAt && new Date(updatedAt).toLocaleDateString(undefined, DATE_FORMAT);
+  const { project, thumbnailUri, isDamaged } = useProjectSummary(projectId);
+  const date = project && new Date(project.updatedAt).toLocaleDateString(undefined, DATE_FORMAT);
   const placeholder = t(isDamaged ? 'home.damaged' : 'home.loadingProject');
-  const square = { width: size, height: size };
 
   return (
     <Touchable
@@ -32,13 +31,8 @@ export default function ProjectCard({ projectId, size, onOpen, onDelete }) {
       onLongPress={onDelete}
       style={[styles.card, { width: size }]}
     >
-      <View style={[styles.thumbnail, square]}>
-        {thumbnailUri && (
-          <>
-            <Checkerboard size={size} />
-            <Image source={{ uri: thumbnailUri }} resizeMode="contain" style={square} />
-          </>
-        )}
+      <View style={[styles.thumbnail, { height: size }]}>
+        {project && <ProjectThumbnail project={project} uri={thumbnailUri} size={size} />}
         {isDamaged && <Icon name="alert-circle-outline" color={colors.secondaryText} size={32} />}
         <View style={styles.border} />
       </View>

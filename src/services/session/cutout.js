@@ -61,7 +61,7 @@ export function createCutout({ image, mask, onError }) {
   /** Completes a stroke in progress and all refinement, so that mask and subject are final. */
   function finishEdits() {
     applyEdit(() => {
-      if (editor.getState().isStroking) editor.endStroke();
+      editor.endStroke();
       editor.settle();
     });
   }

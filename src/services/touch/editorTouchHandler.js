@@ -51,9 +51,7 @@ export function createEditorTouchHandler({ cutout, camera, getContext }) {
   function flushStroke() {
     const points = queuedPoints;
     queuedPoints = [];
-    if (points.length > 0 && cutout.state.get().isStroking) {
-      cutout.applyEdit((editor) => editor.extendStroke(points));
-    }
+    if (points.length > 0) cutout.applyEdit((editor) => editor.extendStroke(points));
   }
 
   function finishTool() {
@@ -66,7 +64,7 @@ export function createEditorTouchHandler({ cutout, camera, getContext }) {
         everywhere,
       };
       cutout.applyEdit((editor) => editor.applyMagicTap(getTargetImagePoint().point, options));
-    } else if (cutout.state.get().isStroking) {
+    } else {
       cutout.applyEdit((editor) => editor.endStroke());
     }
     cursor.set(null);
@@ -74,7 +72,7 @@ export function createEditorTouchHandler({ cutout, camera, getContext }) {
 
   function cancelTool() {
     queuedPoints = [];
-    if (cutout.state.get().isStroking) cutout.applyEdit((editor) => editor.cancelStroke());
+    cutout.applyEdit((editor) => editor.cancelStroke());
     cursor.set(null);
   }
 
