@@ -1,8 +1,8 @@
 import { runOnHermes } from '../../bench/hermes/runOnHermes.js';
 import { runJob } from '../../scripts/replay/runJob.js';
 import { drawBitmap, getPixel } from '../support/bitmaps.js';
-import { getNoise } from './support/arbitraries.js';
 import { drawDiscPhoto, findDifference } from './support/editing.js';
+import { getNoise } from './support/noise.js';
 
 const discPhoto = drawDiscPhoto();
 const source = drawBitmap(discPhoto.width, discPhoto.height, (x, y) =>
