@@ -42,7 +42,7 @@ export function ProjectsProvider({ children }) {
 
   useEffect(() => {
     if (!session) return undefined;
-    const unsubscribe = flushOnBackground(session.autosave);
+    const unsubscribe = flushOnBackground(session.flush);
     return () => {
       unsubscribe();
       session.close();

@@ -23,7 +23,7 @@ function createSettings(storage, feedback) {
     autosave.markChanged();
   }
 
-  return { state, autosave, updateSettings };
+  return { state, flush: autosave.flush, updateSettings };
 }
 
 export function SettingsProvider({ children }) {
@@ -33,7 +33,7 @@ export function SettingsProvider({ children }) {
 
   useEffect(() => {
     loadEditorSettings(storage).then(settings.state.set, feedback.reportCrash);
-    return flushOnBackground(settings.autosave);
+    return flushOnBackground(settings.flush);
   }, [storage, feedback, settings]);
 
   return <SettingsContext value={settings}>{children}</SettingsContext>;

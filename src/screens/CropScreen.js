@@ -29,7 +29,7 @@ export default function CropScreen({ navigation }) {
   function finishCrop(cropPath) {
     runTask('crop', async () => {
       session.applyCrop(cropPath);
-      await session.autosave.flush();
+      await session.flush();
       // Returns to the Editor after Re-crop, and otherwise replaces this screen with it.
       navigation.popTo('Editor');
     });

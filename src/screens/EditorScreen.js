@@ -127,7 +127,7 @@ export default function EditorScreen({ navigation }) {
         onConfirm={confirmRecrop}
         onCancel={closeOverlay}
       />
-      <UnsavedEditsDialog autosave={session.autosave} />
+      <UnsavedEditsDialog session={session} />
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import { AUTOSAVE_DELAY_MS } from '../constants/limits.js';
-import { createObservable } from '../utils/observable.js';
 import { createSerialQueue } from './store/createSerialQueue.js';
 
 export const AUTOSAVE_RETRY_DELAY_MS = 4000;
@@ -10,9 +9,9 @@ export const AUTOSAVE_RETRY_DELAY_MS = 4000;
  * first error of each series of failures.
  */
 export function createAutosave({ save, isIdle = () => true, onError }) {
-  const hasUnsavedChanges = createObservable(false);
   const enqueue = createSerialQueue();
   let changeCount = 0;
+  let savedChangeCount = 0;
   let isFailing = false;
   let isDisposed = false;
   let timer = null;
@@ -24,13 +23,13 @@ export function createAutosave({ save, isIdle = () => true, onError }) {
   }
 
   async function saveChanges() {
-    if (isDisposed || !hasUnsavedChanges.get()) return true;
+    if (isDisposed || changeCount === savedChangeCount) return true;
     clearTimeout(timer);
-    const savedChangeCount = changeCount;
+    const changeCountAtStart = changeCount;
     try {
       await save();
       isFailing = false;
-      hasUnsavedChanges.set(changeCount !== savedChangeCount);
+      savedChangeCount = changeCountAtStart;
     } catch (error) {
       if (!isFailing) onError(error);
       isFailing = true;
@@ -46,7 +45,6 @@ export function createAutosave({ save, isIdle = () => true, onError }) {
 
   function markChanged() {
     changeCount++;
-    hasUnsavedChanges.set(true);
     scheduleSave(AUTOSAVE_DELAY_MS);
   }
 
@@ -56,5 +54,5 @@ export function createAutosave({ save, isIdle = () => true, onError }) {
     clearTimeout(timer);
   }
 
-  return { hasUnsavedChanges, markChanged, flush, dispose };
+  return { markChanged, flush, dispose };
 }

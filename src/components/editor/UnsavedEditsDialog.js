@@ -4,19 +4,17 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { useObservable } from '../../hooks/useObservable.js';
 import ConfirmDialog from '../common/ConfirmDialog.js';
 
-export default function UnsavedEditsDialog({ autosave }) {
+export default function UnsavedEditsDialog({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runTask } = useFeedback();
-  const hasUnsavedChanges = useObservable(autosave.hasUnsavedChanges);
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+  usePreventRemove(true, ({ data }) =>
     runTask('autosave', async () => {
-      if (await autosave.flush()) navigation.dispatch(data.action);
+      if (await session.flush()) navigation.dispatch(data.action);
       else setBlockedAction(data.action);
     }),
   );

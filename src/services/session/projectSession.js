@@ -56,8 +56,6 @@ export async function openProjectSession(options) {
     const cutout = createCutout({ ...pixels, onError });
     let observedRevision = cutout.state.get().revision;
     cutout.state.subscribe(() => {
-      // Leaving while Auto runs must wait for its result, which has no revision yet.
-      if (cutout.state.get().autoStatus === 'running') autosave.markChanged();
       if (cutout.state.get().revision === observedRevision) return;
       observedRevision = cutout.state.get().revision;
       updateResult({ maskRevision: state.get().maskRevision + 1 });
@@ -90,6 +88,13 @@ export async function openProjectSession(options) {
     cutout.applyEdit((editor) => editor.applyAuto({ source, cropPath }));
   }
 
+  /** Saves now. Resolves to true if everything is stored. */
+  function flush() {
+    // An edit counts as a change only once its refinement has finished.
+    state.get().cutout?.finishEdits();
+    return autosave.flush();
+  }
+
   function markExported() {
     if (state.get().status === 'ready') return;
     state.merge({ status: 'ready' });
@@ -101,7 +106,7 @@ export async function openProjectSession(options) {
     isTouching = value;
   }
 
-  /** Releases the session's memory and discards changes that `autosave.flush` has not stored. */
+  /** Releases the session's memory and discards changes that `flush` has not stored. */
   function close() {
     autosave.dispose();
     state.get().cutout?.dispose();
@@ -112,7 +117,7 @@ export async function openProjectSession(options) {
   return {
     projectId,
     state,
-    autosave,
+    flush,
     exporter: createExporter({ services, state, onExported: markExported }),
     getScene: () => buildScene(state.get()),
     loadSourceOnce,

@@ -2,6 +2,8 @@ import { toImagePoint } from '../../utils/viewport.js';
 
 /** In points. Closer samples add only finger jitter. */
 const MIN_POINT_SPACING = 2;
+/** In points. A finger that stays this close to where it landed is tapping, not tracing. */
+const TOUCH_SLOP = 8;
 
 /** `path` is in pixels of the photo. `isRejected` is set when Apply finds it too small. */
 export const EMPTY_LASSO = { path: [], isEmpty: true, isClosed: false, isRejected: false };
@@ -20,7 +22,8 @@ export function createLassoTouchHandler(lasso, viewport) {
   function onMove([touch]) {
     const { lastTouch, path } = trace;
     const distance = Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y);
-    if (touch.id !== lastTouch.id || distance < MIN_POINT_SPACING) return;
+    const minDistance = path.length === 1 ? TOUCH_SLOP : MIN_POINT_SPACING;
+    if (touch.id !== lastTouch.id || distance < minDistance) return;
     trace = { lastTouch: touch, path: [...path, toImagePoint(viewport, touch)] };
     lasso.set({ ...EMPTY_LASSO, path: trace.path, isEmpty: false });
   }
