@@ -20,7 +20,7 @@ export default function RecoveryScreen() {
   useEffect(() => {
     // The error may have happened during startup.
     SplashScreen.hide();
-    session?.autosave.flush().then((isSaved) => setSaveStatus(isSaved ? 'saved' : 'unsaved'));
+    session?.flush().then((isSaved) => setSaveStatus(isSaved ? 'saved' : 'unsaved'));
   }, [session]);
 
   return (
