@@ -3,6 +3,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { emulateBackButton } from './input/backButton.js';
+import { suppressFlings } from './input/flingSuppression.js';
 import { emulatePinchWithWheel } from './input/wheelPinch.js';
 
 async function startApp() {
@@ -13,6 +14,7 @@ async function startApp() {
 
   emulateBackButton();
   emulatePinchWithWheel();
+  suppressFlings();
   const services = createBrowserServices();
   registerRootComponent(() => <App services={services} />);
 }

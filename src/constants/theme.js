@@ -32,7 +32,8 @@ export const MAX_FONT_SCALE = { compact: 1.25, regular: 1.8 };
 export const GUTTER = 16;
 export const HEADER_HEIGHT = 56;
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 560;
+/** Centers controls and limits their width on a tablet. */
+export const CONTENT_COLUMN = { alignSelf: 'center', width: '100%', maxWidth: 560 };
 export const CHECKER_CELL_SIZE = 10;
 export const PRESSED_OPACITY = 0.85;
 export const DISABLED_OPACITY = 0.4;

@@ -6,7 +6,7 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import { Modal, Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, MAX_CONTENT_WIDTH, TRANSITION_DURATION_MS } from '../../constants/theme.js';
+import { CONTENT_COLUMN, GUTTER, TRANSITION_DURATION_MS } from '../../constants/theme.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 
@@ -46,7 +46,6 @@ export default function BottomSheet({
         overlayAccessibilityLabel={t('common.dismiss')}
         theme={hasScrim ? undefined : NO_SCRIM_THEME}
         style={styles.modal}
-        contentContainerStyle={styles.container}
       >
         <Animated.View
           role="dialog"
@@ -80,7 +79,6 @@ export default function BottomSheet({
 
 const createStyles = ({ colors, shadows }) => ({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   sheet: {
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
@@ -96,6 +94,7 @@ const createStyles = ({ colors, shadows }) => ({
     backgroundColor: colors.strongLine,
   },
   header: {
+    ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: GUTTER,
@@ -103,5 +102,5 @@ const createStyles = ({ colors, shadows }) => ({
   },
   leftAction: { flex: 1, alignItems: 'flex-start' },
   rightAction: { flex: 1, alignItems: 'flex-end' },
-  content: { paddingHorizontal: GUTTER },
+  content: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER },
 });

@@ -2,7 +2,7 @@
 
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, MAX_CONTENT_WIDTH } from '../../constants/theme.js';
+import { CONTENT_COLUMN, GUTTER } from '../../constants/theme.js';
 import { useStyles } from '../../hooks/useStyles.js';
 
 export default function Dock({ style, children }) {
@@ -25,11 +25,5 @@ const createStyles = ({ colors, shadows }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.dock,
   },
-  content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    gap: 10,
-    padding: GUTTER,
-  },
+  content: { ...CONTENT_COLUMN, gap: 10, padding: GUTTER },
 });

@@ -44,6 +44,6 @@ const createStyles = ({ shadows }) => ({
   layer: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   wrapper: { position: 'relative', alignItems: 'center', paddingBottom: 0 },
   snackbar: { maxWidth: 288, borderRadius: 24, boxShadow: shadows.floating },
-  content: { flex: -1, marginHorizontal: 24 },
+  content: { flex: -1, marginHorizontal: 24, pointerEvents: 'none' },
   text: { textAlign: 'center' },
 });
