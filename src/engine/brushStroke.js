@@ -66,7 +66,7 @@ function createFeatherPainter(maskedImage, { start, end }, { solidRadius, outerR
 }
 
 /** Creates an Erase or Fill stroke. */
-export function createBrushStroke(maskedImage, { tool, size }) {
+export function createBrushStroke({ maskedImage }, { tool, size }) {
   const { width } = maskedImage;
   const brush = { ...getBrushRadii({ tool, size }), isErase: tool === 'erase' };
   const paintSolid = brush.isErase ? maskedImage.eraseSpan : maskedImage.restoreSpan;

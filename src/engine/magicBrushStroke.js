@@ -1,11 +1,10 @@
 import { MAGIC_BRUSH_REACH_FACTOR } from '../constants/limits.js';
 import { getSquaredTolerance } from './colorTolerance.js';
+import { createRowScanner } from './rowScanner.js';
 import { createSeedMatcher } from './seedMatcher.js';
+import { SURE_CORE_RATIO } from './segmentation/strokePath.js';
 import { createStrokeRegion } from './strokeRegion.js';
 import { createTileSet } from './tileSet.js';
-
-// With Smart edges, matches within this fraction of the brush radius are never restored.
-const SURE_CORE_RATIO = 0.4;
 
 // Bounds the work per frame without Smart edges. Pixels farther away are erased when the stroke ends.
 const MAX_LIVE_RADIUS = 400;
@@ -30,7 +29,10 @@ function sampleSeedColors({ width, height, imagePixels }, { start, end }, seedCo
  * the tolerance of a color on the center line. A later seed can select an earlier pixel, so each
  * frame erases only a subset and `completeSelection` computes the whole.
  */
-export function createMagicBrushStroke(maskedImage, { size, intensity, smartEdges }) {
+export function createMagicBrushStroke(
+  { maskedImage, tileIndex },
+  { size, intensity, smartEdges },
+) {
   const { width, mask, imagePixels, findMaskRunEnd } = maskedImage;
   const reachRadius = (size / 2) * MAGIC_BRUSH_REACH_FACTOR;
   const liveRadius = smartEdges
@@ -38,29 +40,35 @@ export function createMagicBrushStroke(maskedImage, { size, intensity, smartEdge
     : Math.min(reachRadius, MAX_LIVE_RADIUS);
   const reachRegion = createStrokeRegion(reachRadius, maskedImage);
   const strokeSeeds = new Set();
-  const { setSeeds, findPixel } = createSeedMatcher(imagePixels, getSquaredTolerance(intensity));
+  const matcher = createSeedMatcher(imagePixels, getSquaredTolerance(intensity));
   const erasedTiles = createTileSet(maskedImage);
   const strokeTiles = createTileSet(maskedImage);
 
-  function eraseSpanMatches(y, { left, right }, eraseSpan) {
-    const rowStart = y * width;
-    const end = rowStart + right;
-    let index = rowStart + left;
-    while (index < end) {
-      if (mask[index] === 0) index = findMaskRunEnd(index, end);
-      index = findPixel(index, end, true);
-      if (index === end || mask[index] === 0) continue;
-      const matchEnd = findPixel(index + 1, end, false);
-      eraseSpan(index, matchEnd);
-      erasedTiles.addSpan(y, index - rowStart, matchEnd - rowStart);
-      index = matchEnd + 1;
-    }
-  }
+  /** Returns `eraseRows({ top, bottom })`, which erases the matches of `seeds` inside `region`. */
+  function createRowEraser(seeds, region, eraseSpan) {
+    matcher.setSeeds(seeds);
+    const { findMatch, findMismatch } = createRowScanner(tileIndex, matcher, region.columnRange);
 
-  function eraseMatches(region, { top, bottom }, eraseSpan) {
-    for (let y = top; y < bottom; y++) {
-      for (const span of region.getSpans(y)) eraseSpanMatches(y, span, eraseSpan);
+    function eraseMatches(y, { left, right }) {
+      const rowStart = y * width;
+      const end = rowStart + right;
+      let index = rowStart + left;
+      while (index < end) {
+        if (mask[index] === 0) index = findMaskRunEnd(index, end);
+        index = findMatch(y, index, end);
+        if (index === end || mask[index] === 0) continue;
+        const matchEnd = findMismatch(y, index + 1, end);
+        eraseSpan(index, matchEnd);
+        erasedTiles.addSpan(y, index - rowStart, matchEnd - rowStart);
+        index = matchEnd + 1;
+      }
     }
+
+    return function eraseRows({ top, bottom }) {
+      for (let y = top; y < bottom; y++) {
+        for (const span of region.getSpans(y)) eraseMatches(y, span);
+      }
+    };
   }
 
   /** Erases the matches of the seeds of `segments` near them, and returns the changed rects. */
@@ -73,8 +81,8 @@ export function createMagicBrushStroke(maskedImage, { size, intensity, smartEdge
       sampleSeedColors(maskedImage, segment, frameSeeds);
     }
     frameSeeds.forEach((color) => strokeSeeds.add(color));
-    setSeeds(frameSeeds);
-    eraseMatches(liveRegion, liveRegion.rowRange, maskedImage.eraseSpan);
+    const eraseRows = createRowEraser(frameSeeds, liveRegion, maskedImage.eraseSpan);
+    eraseRows(liveRegion.rowRange);
     const rects = erasedTiles.takeRects();
     strokeTiles.addRects(rects);
     return rects;
@@ -83,11 +91,10 @@ export function createMagicBrushStroke(maskedImage, { size, intensity, smartEdge
   /** Erases the rest of the selection in the mask only. Returns rects that cover all of it. */
   function* completeSelection() {
     const eraseMaskSpan = (start, end) => mask.fill(0, start, end);
+    const eraseRows = createRowEraser(strokeSeeds, reachRegion, eraseMaskSpan);
     const { rowRange } = reachRegion;
-    setSeeds(strokeSeeds);
     for (let top = rowRange.top; top < rowRange.bottom; top += ROWS_PER_SLICE) {
-      const bottom = Math.min(top + ROWS_PER_SLICE, rowRange.bottom);
-      eraseMatches(reachRegion, { top, bottom }, eraseMaskSpan);
+      eraseRows({ top, bottom: Math.min(top + ROWS_PER_SLICE, rowRange.bottom) });
       yield;
     }
     strokeTiles.addRects(erasedTiles.takeRects());

@@ -1,12 +1,14 @@
-import { createColorScanner } from './colorScanner.js';
 import { getSquaredTolerance } from './colorTolerance.js';
+import { getFullRect } from './rect.js';
+import { createRowScanner } from './rowScanner.js';
+import { createTapMatcher } from './tapMatcher.js';
 
 /**
  * Span flood fill, 4-connected (after Heckbert, "A Seed Fill Algorithm", 1990). An erased span no
  * longer matches, so no visited set is needed.
  */
 function eraseConnectedSpans({ width, height }, scanner, seedIndex, eraseRowSpan) {
-  const { findPixel, findSpanStart, findSpanEnd } = scanner;
+  const { isMatch, findMatch, findMismatch } = scanner;
   // An entry is an erased span (y, start, end) and the direction of the row to scan next to it.
   const stack = [];
   let stackSize = 0;
@@ -19,9 +21,15 @@ function eraseConnectedSpans({ width, height }, scanner, seedIndex, eraseRowSpan
     stack[stackSize++] = direction;
   }
 
+  function findSpanStart(y, matchIndex) {
+    let index = matchIndex;
+    while (index > y * width && isMatch(index - 1)) index--;
+    return index;
+  }
+
   const seedY = Math.floor(seedIndex / width);
   const seedStart = findSpanStart(seedY, seedIndex);
-  const seedEnd = findSpanEnd(seedY, seedIndex);
+  const seedEnd = findMismatch(seedY, seedIndex, (seedY + 1) * width);
   eraseRowSpan(seedY, seedStart, seedEnd);
   pushSpan(seedY, seedStart, seedEnd, -1);
   pushSpan(seedY, seedStart, seedEnd, 1);
@@ -31,28 +39,28 @@ function eraseConnectedSpans({ width, height }, scanner, seedIndex, eraseRowSpan
     const scanEnd = stack[--stackSize] + direction * width;
     const scanStart = stack[--stackSize] + direction * width;
     const y = stack[--stackSize] + direction;
-    let index = findPixel(scanStart, scanEnd, true);
+    let index = findMatch(y, scanStart, scanEnd);
     while (index < scanEnd) {
       const start = index === scanStart ? findSpanStart(y, index) : index;
-      const end = findSpanEnd(y, index);
+      const end = findMismatch(y, index + 1, (y + 1) * width);
       eraseRowSpan(y, start, end);
       pushSpan(y, start, end, direction);
       // Where the span overhangs its parent, the parent's row has not been scanned.
       if (start < scanStart - 1) pushSpan(y, start, scanStart - 1, -direction);
       if (end > scanEnd + 1) pushSpan(y, scanEnd + 1, end, -direction);
-      index = end + 1 < scanEnd ? findPixel(end + 1, scanEnd, true) : scanEnd;
+      index = end + 1 < scanEnd ? findMatch(y, end + 1, scanEnd) : scanEnd;
     }
   }
 }
 
-function eraseAllSpans({ width, height }, { findPixel, findSpanEnd }, eraseRowSpan) {
+function eraseAllSpans({ width, height }, { findMatch, findMismatch }, eraseRowSpan) {
   for (let y = 0; y < height; y++) {
     const rowEnd = (y + 1) * width;
-    let start = findPixel(y * width, rowEnd, true);
+    let start = findMatch(y, y * width, rowEnd);
     while (start < rowEnd) {
-      const end = findSpanEnd(y, start);
+      const end = findMismatch(y, start + 1, rowEnd);
       eraseRowSpan(y, start, end);
-      start = findPixel(end + 1, rowEnd, true);
+      start = findMatch(y, end + 1, rowEnd);
     }
   }
 }
@@ -62,16 +70,20 @@ function eraseAllSpans({ width, height }, { findPixel, findSpanEnd }, eraseRowSp
  * connected to it, or all of them with `everywhere`. Returns their bounds, or null if `point` is
  * not on a visible pixel.
  */
-export function eraseSimilarPixels(maskedImage, tileIndex, { point, intensity, everywhere }) {
+export function eraseSimilarPixels({ maskedImage, tileIndex }, { point, intensity, everywhere }) {
   const { width, height, imagePixels, subjectPixels, eraseSpan } = maskedImage;
   const isInside = point.x >= 0 && point.x < width && point.y >= 0 && point.y < height;
   const seedIndex = Math.floor(point.y) * width + Math.floor(point.x);
   if (!isInside || subjectPixels[seedIndex] === 0) return null;
 
-  const scanner = createColorScanner(maskedImage, tileIndex, {
+  const matcher = createTapMatcher(maskedImage, tileIndex, {
     seedColor: imagePixels[seedIndex],
     squaredTolerance: getSquaredTolerance(intensity),
   });
+  const scanner = {
+    ...createRowScanner(tileIndex, matcher, getFullRect(maskedImage)),
+    isMatch: matcher.isMatch,
+  };
   let left = width;
   let top = height;
   let right = 0;

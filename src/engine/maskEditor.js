@@ -78,7 +78,7 @@ export function createMaskEditor({ image, mask }) {
     const createStroke = STROKE_FACTORIES[options.tool];
     if (!createStroke) throw new RangeError(`Unknown stroke tool: ${options.tool}`);
     finishPreviousEdit();
-    const painter = createStroke(maskedImage, options);
+    const painter = createStroke(maskDocument, options);
     stroke = { painter, options, points: [], hasPainted: false };
     extendStroke([point]);
   }
@@ -113,7 +113,7 @@ export function createMaskEditor({ image, mask }) {
   }
 
   function performTap(tap) {
-    const bounds = eraseSimilarPixels(maskedImage, tileIndex, tap);
+    const bounds = eraseSimilarPixels(maskDocument, tap);
     lastTap = bounds && { ...tap, baseRevision: maskDocument.getRevision() };
     if (!bounds) return;
     maskDocument.markRectsChanged([bounds]);

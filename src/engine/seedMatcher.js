@@ -3,16 +3,19 @@
 // filtering step of Kanungo et al., "An Efficient k-Means Clustering Algorithm", 2002). Most of the
 // smallest cubes, the cells, then match or fail as a whole.
 
+import { MatchState } from './rowScanner.js';
+
 const CELL_SHIFT = 3;
 const CELL_INDEX_MASK = 0x1f1f1f;
 const LARGEST_CUBE_SHIFT = 5;
 
-// The states of a cell. 0 means that it is mixed or has not been visited.
-const MATCHING = 1;
-const NOT_MATCHING = 2;
+// A tile is classified by the cubes that its color box overlaps, if they are at most this many.
+// More would cost about as much as testing its pixels.
+const MAX_CUBES_PER_TILE = 36;
 
-const MATCHING_CUBE = { state: MATCHING, seeds: [] };
-const NOT_MATCHING_CUBE = { state: NOT_MATCHING, seeds: [] };
+const { MIXED, ALL, NONE } = MatchState;
+const MATCHING_CUBE = { state: ALL, seeds: [] };
+const NOT_MATCHING_CUBE = { state: NONE, seeds: [] };
 
 function getSquaredDistance(color, red, green, blue) {
   const redDelta = color.red - red;
@@ -49,10 +52,18 @@ function classifyCube(corner, shift, candidates, squaredTolerance) {
       distances[index] - minDistance <
         2 * halfSide * getManhattanDistance(seed, nearest.red, nearest.green, nearest.blue),
   );
-  return { state: 0, seeds: [nearest].concat(rivals) };
+  return { state: MIXED, seeds: [nearest].concat(rivals) };
 }
 
-/** Creates a matcher over the pixel words `pixels`. Transparent pixels never match. */
+function countCubes({ minRed, maxRed, minGreen, maxGreen, minBlue, maxBlue }, shift) {
+  return (
+    ((maxRed >> shift) - (minRed >> shift) + 1) *
+    ((maxGreen >> shift) - (minGreen >> shift) + 1) *
+    ((maxBlue >> shift) - (minBlue >> shift) + 1)
+  );
+}
+
+/** Creates a matcher (see rowScanner.js) over `pixels`. Transparent pixels never match. */
 export function createSeedMatcher(pixels, squaredTolerance) {
   const cellStates = new Uint8Array(CELL_INDEX_MASK + 1);
   const cubes = new Map();
@@ -65,7 +76,7 @@ export function createSeedMatcher(pixels, squaredTolerance) {
       green: (color >> 8) & 255,
       blue: (color >> 16) & 255,
     }));
-    rootCube = seeds.length > 0 ? { state: 0, seeds } : NOT_MATCHING_CUBE;
+    rootCube = seeds.length > 0 ? { state: MIXED, seeds } : NOT_MATCHING_CUBE;
     cellStates.fill(0);
     cubes.clear();
   }
@@ -77,7 +88,7 @@ export function createSeedMatcher(pixels, squaredTolerance) {
     let cube = cubes.get(corner + shift);
     if (cube === undefined) {
       cube = getCube(pixel, shift + 1);
-      if (cube.state === 0) cube = classifyCube(corner, shift, cube.seeds, squaredTolerance);
+      if (cube.state === MIXED) cube = classifyCube(corner, shift, cube.seeds, squaredTolerance);
       cubes.set(corner + shift, cube);
     }
     return cube;
@@ -85,7 +96,7 @@ export function createSeedMatcher(pixels, squaredTolerance) {
 
   function classifyPixel(pixel) {
     const { state, seeds } = getCube(pixel, CELL_SHIFT);
-    if (state !== 0) {
+    if (state !== MIXED) {
       cellStates[(pixel >> CELL_SHIFT) & CELL_INDEX_MASK] = state;
       return state;
     }
@@ -93,24 +104,52 @@ export function createSeedMatcher(pixels, squaredTolerance) {
     const green = (pixel >> 8) & 255;
     const blue = (pixel >> 16) & 255;
     for (let index = 0; index < seeds.length; index++) {
-      if (getSquaredDistance(seeds[index], red, green, blue) <= squaredTolerance) return MATCHING;
+      if (getSquaredDistance(seeds[index], red, green, blue) <= squaredTolerance) return ALL;
     }
-    return NOT_MATCHING;
+    return NONE;
   }
 
-  /** Returns the first index in [start, end) whose match equals `expectedMatch`, or `end`. */
-  function findPixel(start, end, expectedMatch) {
-    const expectedState = expectedMatch ? MATCHING : NOT_MATCHING;
+  function findPixel(start, end, expectedState) {
     for (let index = start; index < end; index++) {
       const pixel = pixels[index];
       const state =
         pixel === 0
-          ? NOT_MATCHING
+          ? NONE
           : cellStates[(pixel >> CELL_SHIFT) & CELL_INDEX_MASK] || classifyPixel(pixel);
       if (state === expectedState) return index;
     }
     return end;
   }
 
-  return { setSeeds, findPixel };
+  /** Returns the state that all cubes of side `2 ** shift` around `box` share, or MIXED. */
+  function classifyBox({ minRed, maxRed, minGreen, maxGreen, minBlue, maxBlue }, shift) {
+    const side = 1 << shift;
+    let sharedState = null;
+    for (let blue = minBlue & -side; blue <= maxBlue; blue += side) {
+      for (let green = minGreen & -side; green <= maxGreen; green += side) {
+        for (let red = minRed & -side; red <= maxRed; red += side) {
+          const { state } = getCube(red + (green << 8) + (blue << 16), shift);
+          if (sharedState === null) sharedState = state;
+          if (state === MIXED || state !== sharedState) return MIXED;
+        }
+      }
+    }
+    return sharedState;
+  }
+
+  function classifyTile(box) {
+    for (let shift = LARGEST_CUBE_SHIFT; shift >= CELL_SHIFT; shift--) {
+      if (countCubes(box, shift) > MAX_CUBES_PER_TILE) break;
+      const state = classifyBox(box, shift);
+      if (state !== MIXED) return state;
+    }
+    return MIXED;
+  }
+
+  return {
+    setSeeds,
+    findMatch: (start, end) => findPixel(start, end, ALL),
+    findMismatch: (start, end) => findPixel(start, end, NONE),
+    classifyTile,
+  };
 }

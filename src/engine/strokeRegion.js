@@ -5,6 +5,7 @@ import { mergeSpans } from './spans.js';
 export function createStrokeRegion(radius, imageSize) {
   const spansByRow = new Array(imageSize.height);
   const rowRange = { top: imageSize.height, bottom: 0 };
+  const columnRange = { left: imageSize.width, right: 0 };
 
   function addSpan(y, left, right) {
     const spans = spansByRow[y];
@@ -27,7 +28,10 @@ export function createStrokeRegion(radius, imageSize) {
     for (let y = top; y < bottom; y++) {
       const left = getLeft(y);
       const right = getRight(y);
-      if (left < right) addSpan(y, left, right);
+      if (right <= left) continue;
+      addSpan(y, left, right);
+      if (left < columnRange.left) columnRange.left = left;
+      if (right > columnRange.right) columnRange.right = right;
     }
     rowRange.top = Math.min(rowRange.top, top);
     rowRange.bottom = Math.max(rowRange.bottom, bottom);
@@ -39,5 +43,5 @@ export function createStrokeRegion(radius, imageSize) {
     return spans.length > 1 ? mergeSpans(spans) : spans;
   }
 
-  return { rowRange, addSegment, getSpans };
+  return { rowRange, columnRange, addSegment, getSpans };
 }

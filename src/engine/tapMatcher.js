@@ -1,0 +1,110 @@
+import { clamp } from '../utils/clamp.js';
+import { MatchState } from './rowScanner.js';
+
+const MIN_OPAQUE_PIXEL = 0xff000000;
+
+/** Maps the low 16 bits of a pixel, its red and green, to the squared distance left for blue. */
+function createBlueLimits(seedRed, seedGreen, squaredTolerance) {
+  const tolerance = Math.floor(Math.sqrt(squaredTolerance));
+  const maxRed = Math.min(seedRed + tolerance, 255);
+  const maxGreen = Math.min(seedGreen + tolerance, 255);
+  const blueLimits = new Int32Array(256 * 256).fill(-1);
+  for (let green = Math.max(seedGreen - tolerance, 0); green <= maxGreen; green++) {
+    const rowLimit = squaredTolerance - (green - seedGreen) * (green - seedGreen);
+    for (let red = Math.max(seedRed - tolerance, 0); red <= maxRed; red++) {
+      blueLimits[green * 256 + red] = rowLimit - (red - seedRed) * (red - seedRed);
+    }
+  }
+  return blueLimits;
+}
+
+function getMaxSquaredDelta(value, min, max) {
+  const delta = value - min > max - value ? value - min : max - value;
+  return delta * delta;
+}
+
+function getMinSquaredDelta(value, min, max) {
+  if (value < min) return (min - value) * (min - value);
+  return value > max ? (value - max) * (value - max) : 0;
+}
+
+/**
+ * Returns the largest cube of opaque colors around `seedChannels` that is within the tolerance and
+ * whose side is a power of two. A pixel is inside it if `(pixel - corner) & outsideBits` is 0,
+ * which needs no table read.
+ */
+function findInnerCube(seedChannels, squaredTolerance, side = 256) {
+  const minimums = seedChannels.map((value) => clamp(value - (side >> 1), 0, 256 - side));
+  const maxSquaredDistance = minimums.reduce(
+    (sum, min, channel) => sum + getMaxSquaredDelta(seedChannels[channel], min, min + side - 1),
+    0,
+  );
+  if (maxSquaredDistance > squaredTolerance) {
+    return findInnerCube(seedChannels, squaredTolerance, side / 2);
+  }
+  const [minRed, minGreen, minBlue] = minimums;
+  return {
+    corner: MIN_OPAQUE_PIXEL + (minBlue << 16) + (minGreen << 8) + minRed,
+    outsideBits: ~((side - 1) * 0x010101),
+  };
+}
+
+/**
+ * Creates a matcher (see rowScanner.js) for the pixels that are visible and within the tolerance of
+ * `seedColor`. An opaque subject pixel equals its image pixel, so the loops need one read for both
+ * its color and its visibility.
+ */
+export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTolerance }) {
+  const { imagePixels, subjectPixels } = maskedImage;
+  const seedRed = seedColor & 255;
+  const seedGreen = (seedColor >> 8) & 255;
+  const seedBlue = (seedColor >> 16) & 255;
+  const blueLimits = createBlueLimits(seedRed, seedGreen, squaredTolerance);
+  const innerCube = findInnerCube([seedRed, seedGreen, seedBlue], squaredTolerance);
+
+  function isMatch(index) {
+    if (subjectPixels[index] === 0) return false;
+    const pixel = imagePixels[index];
+    const blueDelta = ((pixel >> 16) & 255) - seedBlue;
+    return blueDelta * blueDelta <= blueLimits[pixel & 0xffff];
+  }
+
+  function findMatch(start, end) {
+    let index = start;
+    while (index < end && !isMatch(index)) index++;
+    return index;
+  }
+
+  // A flood fill spends most of its time here, so the test of an opaque pixel is inlined.
+  function findMismatch(start, end) {
+    const { corner, outsideBits } = innerCube;
+    for (let index = start; index < end; index++) {
+      const pixel = subjectPixels[index];
+      if (((pixel - corner) & outsideBits) === 0) continue;
+      if (pixel >= MIN_OPAQUE_PIXEL) {
+        const blueDelta = ((pixel >> 16) & 255) - seedBlue;
+        if (blueDelta * blueDelta > blueLimits[pixel & 0xffff]) return index;
+      } else if (!isMatch(index)) {
+        return index;
+      }
+    }
+    return end;
+  }
+
+  function classifyTile(box, band, column) {
+    const maxSquaredDistance =
+      getMaxSquaredDelta(seedRed, box.minRed, box.maxRed) +
+      getMaxSquaredDelta(seedGreen, box.minGreen, box.maxGreen) +
+      getMaxSquaredDelta(seedBlue, box.minBlue, box.maxBlue);
+    if (maxSquaredDistance <= squaredTolerance) {
+      return tileIndex.hasErasedPixel(band, column) ? MatchState.MIXED : MatchState.ALL;
+    }
+    const minSquaredDistance =
+      getMinSquaredDelta(seedRed, box.minRed, box.maxRed) +
+      getMinSquaredDelta(seedGreen, box.minGreen, box.maxGreen) +
+      getMinSquaredDelta(seedBlue, box.minBlue, box.maxBlue);
+    return minSquaredDistance > squaredTolerance ? MatchState.NONE : MatchState.MIXED;
+  }
+
+  return { isMatch, findMatch, findMismatch, classifyTile };
+}
