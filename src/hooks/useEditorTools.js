@@ -4,7 +4,7 @@ import { useObservable } from './useObservable.js';
 
 /** Holds the Editor's tool selection and returns it with the toolbar's commands. */
 export function useEditorTools(session, cutout) {
-  const { reportError, showToast } = useFeedback();
+  const { runTask, showToast } = useFeedback();
   const [tool, setTool] = useState('magicTap');
   const [everywhere, setEverywhere] = useState(false);
   // Each crop creates a new cutout, and so a new offer.
@@ -32,12 +32,14 @@ export function useEditorTools(session, cutout) {
 
   function runAuto() {
     dismissAutoOffer();
-    session.applyAuto().catch((error) => reportError(error, 'editor.autoFailed'));
+    // The task only loads the source photo and queues Auto, which then shows its own progress.
+    runTask('auto', session.applyAuto);
   }
 
   return {
     tool,
     everywhere,
+    isAutoRunning: autoStatus === 'running',
     offersAuto: cropPath !== null && cutout !== cutoutWithDismissedOffer,
     selectTool,
     toggleEverywhere,

@@ -5,6 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useProjects } from '../context/ProjectsContext.js';
 import { createTouchTracker } from '../utils/touchTracker.js';
+import { useObservable } from './useObservable.js';
 
 /** The callbacks run on the UI thread, so they only manage the gesture and forward the touches. */
 function createTouchGesture(handleTouches) {
@@ -32,7 +33,9 @@ function createTouchGesture(handleTouches) {
 
 /** Returns a gesture that reports raw touches to `handler`; see createTouchTracker. */
 export function useTouchGesture(handler) {
-  const { reportCrash } = useFeedback();
+  const feedback = useFeedback();
+  // On Android, gestures reach a view through the transparent task overlay.
+  const isEnabled = useObservable(feedback.state, 'taskName') === null;
   const { session } = useProjects();
   const [trackTouches] = useState(createTouchTracker);
   const handleTouches = useLatestCallback((phase, changedTouches) => {
@@ -40,10 +43,13 @@ export function useTouchGesture(handler) {
       const touchCount = trackTouches(handler, phase, changedTouches);
       session.setTouching(touchCount > 0);
     } catch (error) {
-      reportCrash(error);
+      feedback.reportCrash(error);
     }
   });
   // A view that unmounts under a finger reports no end of the touch.
   useEffect(() => () => session.setTouching(false), [session]);
-  return useMemo(() => createTouchGesture(handleTouches), [handleTouches]);
+  return useMemo(
+    () => createTouchGesture(handleTouches).enabled(isEnabled),
+    [handleTouches, isEnabled],
+  );
 }

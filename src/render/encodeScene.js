@@ -19,6 +19,6 @@ export function encodeScene(scene, { format, trimRect }) {
     return encodeBitmap(flattened, format);
   }
   // A phone's surfaces premultiply, so the lossless case must bypass rasterization.
-  const bitmap = showsSubjectUnchanged(scene) ? scene.subject.bitmap : rasterizeScene(scene);
+  const bitmap = showsSubjectUnchanged(scene) ? scene.subject.getBitmap() : rasterizeScene(scene);
   return encodeBitmap(trimRect ? cropBitmap(bitmap, trimRect) : bitmap);
 }

@@ -35,14 +35,17 @@ export function getSceneSize({ subject, backgroundImage }) {
     : { width: subject.width, height: subject.height };
 }
 
+/** Moves the canvas to the subject's coordinates and clips it to the subject, anti-aliased. */
 function applySubjectTransform(canvas, scene) {
   const { subject, subjectTransform } = scene;
+  const { width, height } = subject;
   const sceneSize = getSceneSize(scene);
   const scale = getFitScale(subject, sceneSize) * subjectTransform.scale;
   canvas.translate(subjectTransform.x * sceneSize.width, subjectTransform.y * sceneSize.height);
   canvas.rotate((subjectTransform.rotation * 180) / Math.PI, 0, 0);
   canvas.scale(scale, scale);
-  canvas.translate(-subject.width / 2, -subject.height / 2);
+  canvas.translate(-width / 2, -height / 2);
+  canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, true);
 }
 
 function drawSubject(canvas, { subject, frameSides, adjustments }, sampling) {
@@ -57,7 +60,6 @@ function drawSubject(canvas, { subject, frameSides, adjustments }, sampling) {
     bottom: overscanSides.bottom ? height + OVERSCAN : height,
   };
 
-  canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, true);
   withResources((track) => {
     const tilePaint = track(Skia.Paint());
     tilePaint.setColorFilter(createAdjustmentFilter(adjustments, track));

@@ -80,9 +80,9 @@ export function createTiledImage(bitmap) {
   }
 
   return {
-    bitmap,
     width,
     height,
+    getBitmap: () => bitmap,
     invalidateRects,
     draw,
     dispose: () => tiles.forEach(releaseTile),

@@ -67,7 +67,7 @@ export default function EditorScreen({ navigation }) {
   }
 
   return (
-    <Page>
+    <Page isCovered={overlay !== null}>
       <Header title={t('editor.title')}>
         <PillButton
           variant="panel"
@@ -76,7 +76,11 @@ export default function EditorScreen({ navigation }) {
           disabled={isAdjusting}
           onPress={() => openOverlay('recrop')}
         />
-        <PillButton label={t('common.next')} disabled={isAdjusting} onPress={openBackground} />
+        <PillButton
+          label={t('common.next')}
+          disabled={isAdjusting || tools.isAutoRunning}
+          onPress={openBackground}
+        />
       </Header>
       <CanvasArea
         label={t('editor.canvas')}
@@ -95,6 +99,7 @@ export default function EditorScreen({ navigation }) {
             tool={tools.tool}
             everywhere={tools.everywhere}
             backdrop={backdrop}
+            isLocked={overlay !== null}
             size={size}
           />
         )}

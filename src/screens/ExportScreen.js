@@ -30,7 +30,7 @@ export default function ExportScreen({ navigation }) {
   const { savePicture, sharePicture } = useExportActions(session.exporter, { format, isTrimmed });
 
   const trimRect = useMemo(
-    () => (isTrimmed ? findVisibleBounds(cutout.subject) : null),
+    () => (isTrimmed ? findVisibleBounds(cutout.getSubject()) : null),
     [isTrimmed, cutout],
   );
   const exportSize = trimRect ? getRectSize(trimRect) : getSceneSize(session.getScene());

@@ -49,7 +49,7 @@ export default function HomeScreen() {
   }
 
   return (
-    <Page>
+    <Page isCovered={projectIdToDelete !== null}>
       <FlatList
         key={columnCount}
         data={projectIds}

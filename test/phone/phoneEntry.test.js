@@ -77,6 +77,16 @@ test('a screen reader can delete a project', async () => {
   expect(await screen.findByText('No projects yet — pick a photo to start')).toBeOnTheScreen();
 });
 
+test('a screen reader can adjust a slider', async () => {
+  await openEditor();
+  await pressControl('Settings');
+  const slider = await screen.findByRole('adjustable', { name: 'Intensity' });
+
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(slider).toHaveAccessibilityValue({ now: 35 });
+});
+
 describe('an unexpected error while drawing', () => {
   const spies = [];
 

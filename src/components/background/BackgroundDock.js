@@ -43,6 +43,10 @@ export default function BackgroundDock({ session, hasImage }) {
     if (asset) runTask('import', () => session.importBackgroundPhoto(asset));
   }
 
+  function restorePhoto() {
+    runTask('background', () => session.setBackgroundPhoto(lastPhoto));
+  }
+
   function selectTab(nextTab) {
     setTab(nextTab);
     if (nextTab === kind) return;
@@ -70,7 +74,7 @@ export default function BackgroundDock({ session, hasImage }) {
         source={tab}
         icon={TAB_ICONS[tab]}
         onPick={() => selectPhoto(tab)}
-        onRestore={canRestore ? () => session.setBackgroundPhoto(lastPhoto) : null}
+        onRestore={canRestore ? restorePhoto : null}
       />
     );
   }

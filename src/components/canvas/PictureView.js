@@ -5,6 +5,7 @@ import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext.js';
+import { useFrameThrottle } from '../../hooks/useFrameThrottle.js';
 import { recordPicture } from '../../render/recordPicture.js';
 
 function disposePictures(pictures) {
@@ -17,31 +18,22 @@ export default function PictureView({ size, draw, observables }) {
   // Oldest first. React may skip a picture, so an effect per picture would leak some.
   const undisposedPictures = useRef([]);
 
+  const requestFrame = useFrameThrottle(() => {
+    try {
+      const nextPicture = recordPicture(size, draw);
+      undisposedPictures.current.push(nextPicture);
+      setPicture(nextPicture);
+    } catch (error) {
+      reportCrash(error);
+    }
+  });
+
+  useEffect(() => requestFrame(), [size, draw, requestFrame]);
+
   useEffect(() => {
-    let frameId = null;
-
-    function renderFrame() {
-      try {
-        const nextPicture = recordPicture(size, draw);
-        undisposedPictures.current.push(nextPicture);
-        setPicture(nextPicture);
-      } catch (error) {
-        reportCrash(error);
-      }
-      frameId = null;
-    }
-
-    function requestFrame() {
-      frameId ??= requestAnimationFrame(renderFrame);
-    }
-
-    requestFrame();
     const unsubscribers = observables.map((observable) => observable.subscribe(requestFrame));
-    return () => {
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
-      if (frameId !== null) cancelAnimationFrame(frameId);
-    };
-  }, [size, draw, observables, reportCrash]);
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [observables, requestFrame]);
 
   useEffect(() => {
     const pictures = undisposedPictures.current;

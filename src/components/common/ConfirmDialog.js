@@ -3,9 +3,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppButton from './AppButton.js';
 import AppText from './AppText.js';
+
+const MAX_WIDTH = 360;
+const SIDE_MARGIN = 24;
 
 export default function ConfirmDialog({
   visible,
@@ -17,10 +21,12 @@ export default function ConfirmDialog({
   onCancel,
 }) {
   const { t } = useTranslation();
+  // Paper applies width and maxWidth to different views on iOS, so the width is computed here.
+  const width = Math.min(MAX_WIDTH, useSafeAreaFrame().width - 2 * SIDE_MARGIN);
   const styles = useStyles(createStyles);
   return (
     <Portal>
-      <Dialog visible={visible} onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible={visible} onDismiss={onCancel} style={[styles.dialog, { width }]}>
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <AppText variant="headline" role="heading" style={styles.text}>
             {title}
@@ -50,8 +56,7 @@ export default function ConfirmDialog({
 const createStyles = ({ shadows }) => ({
   dialog: {
     alignSelf: 'center',
-    width: '86%',
-    maxWidth: 360,
+
     borderRadius: 20,
     boxShadow: shadows.floating,
   },

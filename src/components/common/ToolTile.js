@@ -39,7 +39,7 @@ export default function ToolTile({
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, gap: 4 },
+  cell: { flex: 1, justifyContent: 'flex-start', gap: 4 },
   tile: { width: 52 },
   label: { paddingHorizontal: 1, textAlign: 'center' },
 });

@@ -27,6 +27,7 @@ export default function EditorCanvas({
   tool,
   everywhere,
   backdrop,
+  isLocked,
   size,
 }) {
   const { colors, checkerColors } = useTheme();
@@ -52,7 +53,7 @@ export default function EditorCanvas({
     const solidColor = PHOTO_COLORS[backdrop];
     return {
       scenes,
-      viewport: getViewport(cutout.image, size, camera.get()),
+      viewport: getViewport(cutout.size, size, camera.get()),
       checkerColors: backdrop === 'checkerboard' ? checkerColors : [solidColor, solidColor],
       sampling: camera.get().zoom >= CRISP_ZOOM ? 'nearest' : 'linear',
     };
@@ -76,7 +77,7 @@ export default function EditorCanvas({
     <>
       <PictureView size={size} draw={draw} observables={[cutout.pixelRevision, camera, cursor]} />
       <BrushCursor cursor={cursor} canvasSize={size} />
-      <TouchSurface handler={touchHandler} />
+      {!isLocked && <TouchSurface handler={touchHandler} />}
     </>
   );
 }

@@ -25,12 +25,22 @@ export default function EditorDock({ cutout, tools, onOpenOverlay }) {
   const canUndo = useObservable(cutout.state, 'canUndo');
   const canRedo = useObservable(cutout.state, 'canRedo');
   const isPristine = useObservable(cutout.state, 'isPristine');
-  const isAutoRunning = useObservable(cutout.state, 'autoStatus') === 'running';
+  const { isAutoRunning } = tools;
 
   const actions = [
     { id: 'settings', icon: 'settings-outline', onPress: () => onOpenOverlay('settings') },
-    { id: 'undo', icon: 'arrow-undo-outline', disabled: !canUndo, onPress: tools.undoStep },
-    { id: 'redo', icon: 'arrow-redo-outline', disabled: !canRedo, onPress: tools.redoStep },
+    {
+      id: 'undo',
+      icon: 'arrow-undo-outline',
+      disabled: !canUndo || isAutoRunning,
+      onPress: tools.undoStep,
+    },
+    {
+      id: 'redo',
+      icon: 'arrow-redo-outline',
+      disabled: !canRedo || isAutoRunning,
+      onPress: tools.redoStep,
+    },
     {
       id: 'reset',
       icon: 'refresh-outline',

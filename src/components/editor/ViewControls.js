@@ -1,7 +1,7 @@
 // The buttons that float on the Editor canvas: the zoom readout and the backdrop switch.
 
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PHOTO_COLORS } from '../../constants/theme.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { FIT_CAMERA } from '../../utils/viewport.js';
@@ -19,37 +19,32 @@ export default function ViewControls({ camera, backdrop, onChangeBackdrop }) {
       <Touchable
         label={t('editor.zoomToFit', { zoom })}
         onPress={() => camera.set(FIT_CAMERA)}
-        style={styles.zoom}
+        style={[styles.button, styles.zoom]}
       >
-        <View style={styles.pill}>
-          <AppText variant="chip" isCompact style={styles.zoomText}>
-            {t('editor.zoom', { zoom })}
-          </AppText>
-        </View>
+        <AppText variant="chip" isCompact style={styles.zoomText}>
+          {t('editor.zoom', { zoom })}
+        </AppText>
       </Touchable>
       <Touchable
         label={t(`editor.${backdrop}Backdrop`)}
         onPress={() => onChangeBackdrop(NEXT_BACKDROP[backdrop])}
-        style={styles.backdrop}
+        style={[styles.button, styles.backdrop]}
       >
-        <View style={styles.pill}>
-          <Icon name="contrast-outline" color={PHOTO_COLORS.white} size={18} />
-        </View>
+        <Icon name="contrast-outline" color={PHOTO_COLORS.white} size={18} />
       </Touchable>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  zoom: { position: 'absolute', left: 10, bottom: 8 },
-  backdrop: { position: 'absolute', right: 10, bottom: 8 },
-  pill: {
-    minWidth: 34,
-    height: 34,
-    borderRadius: 17,
-    alignItems: 'center',
-    justifyContent: 'center',
+  // On Android, gestures pass through any part of a button that has no background.
+  button: {
+    position: 'absolute',
+    bottom: 12,
+    borderRadius: 22,
     backgroundColor: PHOTO_COLORS.overlay,
   },
+  zoom: { left: 12 },
+  backdrop: { right: 12 },
   zoomText: { paddingHorizontal: 10, color: PHOTO_COLORS.white },
 });

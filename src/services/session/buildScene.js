@@ -24,7 +24,7 @@ export function buildScene({
   const plainScene = createPlainScene(cutout.subjectTiles);
   return {
     ...plainScene,
-    frameSides: cropPath ? findFrameSides(cropPath, cutout.image) : plainScene.frameSides,
+    frameSides: cropPath ? findFrameSides(cropPath, cutout.size) : plainScene.frameSides,
     adjustments,
     subjectTransform,
     backgroundColor: background.color,

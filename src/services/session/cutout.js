@@ -2,8 +2,8 @@ import { createMaskEditor } from '../../engine/maskEditor.js';
 import { createTiledImage } from '../../render/tiledImage.js';
 import { createObservable } from '../../utils/observable.js';
 
-/** Engine slices run for about this long before touches and frames get the thread back. */
-const SLICE_BATCH_MS = 24;
+/** Slices run this long at a time. A phone's timers fire on frame boundaries: two are 33 ms. */
+const SLICE_BATCH_MS = 26;
 
 /**
  * Connects a mask editor to the rest of the app: runs its sliced work in the background, keeps
@@ -74,9 +74,11 @@ export function createCutout({ image, mask, onError }) {
 
   scheduleSlices();
   return {
-    image,
-    mask: editor.mask,
-    subject: editor.subject,
+    size: { width: image.width, height: image.height },
+    // A cutout is a React prop, and development builds diff every element of an array field.
+    getImage: () => image,
+    getMask: () => editor.mask,
+    getSubject: () => editor.subject,
     subjectTiles,
     workingTiles,
     state,

@@ -31,7 +31,7 @@ export function createExporter({ services, state, onExported }) {
     const key = [resultRevision, format, isTrimmed].join();
     if (key === cache.key) return cache.file;
 
-    const visibleBounds = findVisibleBounds(cutout.subject);
+    const visibleBounds = findVisibleBounds(cutout.getSubject());
     if (!visibleBounds || adjustments.opacity === 0) {
       throw new AppError(ErrorCode.EMPTY_SUBJECT, 'Every pixel of the subject has alpha=0');
     }

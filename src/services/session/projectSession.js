@@ -84,7 +84,7 @@ export async function openProjectSession(options) {
   async function applyAuto() {
     const { cutout, cropPath } = state.get();
     if (cropPath) await loadSourceOnce();
-    const source = cropPath ? state.get().source.bitmap : cutout.image;
+    const source = cropPath ? state.get().source.bitmap : cutout.getImage();
     cutout.applyEdit((editor) => editor.applyAuto({ source, cropPath }));
   }
 

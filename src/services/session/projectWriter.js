@@ -6,9 +6,9 @@ function encodeChangedFiles(current, saved) {
   const { cutout, background, lastPhoto } = current;
   const isRecropped = cutout !== saved.cutout;
   const files = {};
-  if (isRecropped) files.working = current.workingBytes ?? encodeBitmap(cutout.image);
+  if (isRecropped) files.working = current.workingBytes ?? encodeBitmap(cutout.getImage());
   if (isRecropped || current.maskRevision !== saved.maskRevision) {
-    files.mask = encodeMask(cutout.mask, cutout.image);
+    files.mask = encodeMask(cutout.getMask(), cutout.size);
   }
   if (current.resultRevision !== saved.resultRevision) {
     files.thumbnail = encodeThumbnail(buildScene(current));

@@ -18,7 +18,7 @@ export function createEditorTouchHandler({ cutout, camera, getContext }) {
   let queuedPoints = [];
 
   function getTargetImagePoint() {
-    const viewport = getViewport(cutout.image, getContext().canvasSize, camera.get());
+    const viewport = getViewport(cutout.size, getContext().canvasSize, camera.get());
     return { point: toImagePoint(viewport, cursor.get().point), scale: viewport.scale };
   }
 
@@ -77,7 +77,8 @@ export function createEditorTouchHandler({ cutout, camera, getContext }) {
   }
 
   function onStart(touches) {
-    if (touches.length === 1 && !pinchStart) {
+    const isAutoRunning = cutout.state.get().autoStatus === 'running';
+    if (touches.length === 1 && !pinchStart && !isAutoRunning) {
       startTool(touches[0]);
     } else {
       cancelTool();
@@ -91,7 +92,7 @@ export function createEditorTouchHandler({ cutout, camera, getContext }) {
       queuedPoints.push(getTargetImagePoint().point);
     } else if (touches.length > 1) {
       const pinch = measurePinch(pinchStart.touches, touches);
-      const sizes = { imageSize: cutout.image, canvasSize: getContext().canvasSize };
+      const sizes = { imageSize: cutout.size, canvasSize: getContext().canvasSize };
       camera.set(applyPinchToCamera(pinchStart.camera, pinch, sizes));
     }
   }

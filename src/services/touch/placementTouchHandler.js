@@ -7,7 +7,7 @@ import { getViewport, toImagePoint } from '../../utils/viewport.js';
 
 /** Drags the subject with one finger, and also scales and rotates it with two. */
 export function createPlacementTouchHandler(session, canvasSize) {
-  const { subject } = session.state.get().cutout;
+  const subject = session.state.get().cutout.getSubject();
   const visibleBounds = findVisibleBounds(subject) ?? getFullRect(subject);
   let start = null;
 

@@ -28,7 +28,7 @@ describe('a PNG with neutral adjustments and no background', () => {
 
     const exported = await exportBitmap(session);
 
-    expect(Buffer.compare(exported.data, session.state.get().cutout.subject.data)).toBe(0);
+    expect(Buffer.compare(exported.data, session.state.get().cutout.getSubject().data)).toBe(0);
   });
 
   test('holds 0,0,0,0 in erased pixels', async () => {

@@ -22,7 +22,7 @@ function createEditor({ tool = 'erase', settings, zoom = 1 } = {}) {
   const handler = createEditorTouchHandler({ cutout, camera, getContext: () => context });
   const trackTouches = createTouchTracker();
   const sendTouch = (phase, id, x, y) => trackTouches(handler, phase, [{ id, x, y }]);
-  const getMaskValue = (x, y) => cutout.mask[y * 100 + x];
+  const getMaskValue = (x, y) => cutout.getMask()[y * 100 + x];
   return { cutout, camera, sendTouch, getMaskValue };
 }
 
@@ -70,7 +70,7 @@ test.each(['erase', 'magicTap', 'magicBrush'])('a late second finger rolls back 
   sendTouch('up', 1, 170, 80);
   sendTouch('up', 0, 10, 10);
 
-  expect(cutout.mask.every((value) => value === 255)).toBe(true);
+  expect(cutout.getMask().every((value) => value === 255)).toBe(true);
   expect(cutout.state.get().canUndo).toBe(false);
 });
 
