@@ -52,6 +52,7 @@ export default function SliderRow({
         <View aria-hidden>
           {/* The library treats value=0 as unset, so the slider counts from 0 at `range.min`. */}
           <Slider
+            accessibilityRole="none"
             minimumValue={0}
             maximumValue={range.max - range.min}
             step={1}

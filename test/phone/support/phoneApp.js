@@ -16,6 +16,11 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The app runs on real timers, so it also updates outside act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index.js');
 const [, getRootComponent] = registerComponent.mock.lastCall;
