@@ -56,8 +56,11 @@ function isBesideOutside({ gaps }, x) {
   return false;
 }
 
-/** Calls `visitSpan(y, left, right, coverage)` for the enclosed pixels inside `bounds`. */
-function visitEnclosedSpans(path, bounds, visitSpan) {
+/**
+ * Returns `visitRow(y)`, which calls `visitSpan(y, left, right, coverage)` for the enclosed pixels
+ * of a row inside `bounds`. Only a span of one pixel has a coverage below 1.
+ */
+function createRowVisitor(path, bounds, visitSpan) {
   const getRow = traceLassoRows(path, getPathBounds(path));
 
   function visitOutline(y, left, right) {
@@ -69,7 +72,7 @@ function visitEnclosedSpans(path, bounds, visitSpan) {
     }
   }
 
-  for (let y = bounds.top; y < bounds.bottom; y++) {
+  return function visitRow(y) {
     let outlineLeft = bounds.left;
     for (const gap of getRow(y).gaps) {
       visitOutline(y, outlineLeft, Math.min(gap.left, bounds.right));
@@ -78,7 +81,7 @@ function visitEnclosedSpans(path, bounds, visitSpan) {
       if (!gap.isOutside && left < right) visitSpan(y, left, right, 1);
       outlineLeft = Math.max(gap.right, bounds.left);
     }
-  }
+  };
 }
 
 /** Returns the bounding box of `path` in whole pixels, clipped to the photo. */
@@ -89,11 +92,13 @@ export function getLassoBounds(path, photoSize) {
 /** Returns whether `path` encloses at least MIN_CROP_AREA pixels of the photo. */
 export function isLassoValid(path, photoSize) {
   if (path.length < MIN_POINT_COUNT) return false;
-  let area = 0;
-  visitEnclosedSpans(path, getLassoBounds(path, photoSize), (y, left, right, coverage) => {
+  const bounds = getLassoBounds(path, photoSize);
+  let area = AREA_EPSILON;
+  const addRowArea = createRowVisitor(path, bounds, (y, left, right, coverage) => {
     area += (right - left) * coverage;
   });
-  return area + AREA_EPSILON >= MIN_CROP_AREA;
+  for (let y = bounds.top; y < bounds.bottom && area < MIN_CROP_AREA; y++) addRowArea(y);
+  return area >= MIN_CROP_AREA;
 }
 
 /**
@@ -105,15 +110,16 @@ export function cropToLasso(source, path) {
   const cropped = createBitmap(bounds.right - bounds.left, bounds.bottom - bounds.top);
   const sourcePixels = getPixelWords(source);
   const croppedPixels = getPixelWords(cropped);
-  visitEnclosedSpans(path, bounds, (y, left, right, coverage) => {
+  const copyRow = createRowVisitor(path, bounds, (y, left, right, coverage) => {
     const sourceStart = y * source.width + left;
     const start = (y - bounds.top) * cropped.width + left - bounds.left;
-    if (coverage < 1) {
+    if (right - left === 1) {
       croppedPixels[start] = scalePixelAlpha(sourcePixels[sourceStart], coverage * 255);
     } else {
       croppedPixels.set(sourcePixels.subarray(sourceStart, sourceStart + right - left), start);
       clearTransparentPixels(croppedPixels, start, start + right - left);
     }
   });
+  for (let y = bounds.top; y < bounds.bottom; y++) copyRow(y);
   return cropped;
 }

@@ -1,5 +1,6 @@
 import { MAGIC_BRUSH_REACH_FACTOR } from '../constants/limits.js';
 import { getSquaredTolerance } from './colorTolerance.js';
+import { splitRect } from './rect.js';
 import { createRowScanner } from './rowScanner.js';
 import { createSeedMatcher } from './seedMatcher.js';
 import { SURE_CORE_RATIO } from './segmentation/strokePath.js';
@@ -92,9 +93,8 @@ export function createMagicBrushStroke(
   function* completeSelection() {
     const eraseMaskSpan = (start, end) => mask.fill(0, start, end);
     const eraseRows = createRowEraser(strokeSeeds, reachRegion, eraseMaskSpan);
-    const { rowRange } = reachRegion;
-    for (let top = rowRange.top; top < rowRange.bottom; top += ROWS_PER_SLICE) {
-      eraseRows({ top, bottom: Math.min(top + ROWS_PER_SLICE, rowRange.bottom) });
+    for (const rowRange of splitRect(reachRegion.rowRange, ROWS_PER_SLICE)) {
+      eraseRows(rowRange);
       yield;
     }
     strokeTiles.addRects(erasedTiles.takeRects());

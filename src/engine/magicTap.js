@@ -8,7 +8,7 @@ import { createTapMatcher } from './tapMatcher.js';
  * longer matches, so no visited set is needed.
  */
 function eraseConnectedSpans({ width, height }, scanner, seedIndex, eraseRowSpan) {
-  const { isMatch, findMatch, findMismatch } = scanner;
+  const { findMatch, findMismatch, findSpanStart } = scanner;
   // An entry is an erased span (y, start, end) and the direction of the row to scan next to it.
   const stack = [];
   let stackSize = 0;
@@ -19,12 +19,6 @@ function eraseConnectedSpans({ width, height }, scanner, seedIndex, eraseRowSpan
     stack[stackSize++] = start;
     stack[stackSize++] = end;
     stack[stackSize++] = direction;
-  }
-
-  function findSpanStart(y, matchIndex) {
-    let index = matchIndex;
-    while (index > y * width && isMatch(index - 1)) index--;
-    return index;
   }
 
   const seedY = Math.floor(seedIndex / width);
@@ -80,10 +74,7 @@ export function eraseSimilarPixels({ maskedImage, tileIndex }, { point, intensit
     seedColor: imagePixels[seedIndex],
     squaredTolerance: getSquaredTolerance(intensity),
   });
-  const scanner = {
-    ...createRowScanner(tileIndex, matcher, getFullRect(maskedImage)),
-    isMatch: matcher.isMatch,
-  };
+  const scanner = createRowScanner(tileIndex, matcher, getFullRect(maskedImage));
   let left = width;
   let top = height;
   let right = 0;

@@ -52,10 +52,11 @@ export function createMaskDocument(image, initialMask) {
   }
 
   /** A step that changed no visible pixel adds no history and leaves the mask as it was. */
-  function commitStep() {
-    const rects = stepTiles.takeRects();
-    if (history.commit(rects)) revision++;
+  function* commitStep() {
+    const rects = stepTiles.getRects();
+    if (yield* history.commit(rects)) revision++;
     else history.rollBack(rects);
+    stepTiles.clear();
   }
 
   function publishRevision(rects) {

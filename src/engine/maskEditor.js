@@ -68,7 +68,7 @@ export function createMaskEditor({ image, mask }) {
   /** Runs the generator `refinement`, if any, and then commits the step. */
   function* completeStep(refinement) {
     if (refinement) yield* refinement;
-    maskDocument.commitStep();
+    yield* maskDocument.commitStep();
     hasPendingStep = false;
     yield;
     yield* maskDocument.decontaminateSubject();
@@ -101,7 +101,9 @@ export function createMaskEditor({ image, mask }) {
       hasPendingStep = stroke.hasPainted;
       pendingWork = completeStep(completeMagicBrush(maskDocument, stroke));
     } else {
-      maskDocument.commitStep();
+      // Only the commit tells whether the stroke changed anything, so it is not deferred.
+      pendingWork = maskDocument.commitStep();
+      settle();
       pendingWork = maskDocument.decontaminateSubject();
     }
     stroke = null;

@@ -1,6 +1,10 @@
 import { MAX_HISTORY_STEPS } from '../constants/limits.js';
-import { applyPatch, transferWords } from './maskPatch.js';
+import { applyPatch, createPatch } from './maskPatch.js';
 import { allocateMask, getMaskWords } from './maskWords.js';
+import { splitRect } from './rect.js';
+
+// About 10 ms on Hermes for the most ragged masks at the largest image width.
+const ROWS_PER_SLICE = 128;
 
 /**
  * Keeps the undo and redo steps of a masked image. `committedMask` equals `mask` except for the
@@ -14,18 +18,22 @@ export function createMaskHistory({ width, mask, imagePixels }) {
   let undoSteps = [];
   let redoSteps = [];
 
-  function getWordRanges(rects) {
-    const ranges = [];
-    for (const { left, top, right, bottom } of rects) {
-      for (let y = top; y < bottom; y++) {
-        ranges.push({ start: (y * width + left) >> 2, end: (y * width + right + 3) >> 2 });
-      }
+  function getSpans({ left, top, right, bottom }) {
+    const spans = [];
+    for (let y = top; y < bottom; y++) {
+      spans.push({ start: y * width + left, end: y * width + right });
     }
-    return ranges;
+    return spans;
+  }
+
+  function copyRects(source, target, rects) {
+    for (const { start, end } of rects.flatMap(getSpans)) {
+      target.set(source.subarray(start, end), start);
+    }
   }
 
   function hasVisibleChange({ start, end }) {
-    for (let wordIndex = start; wordIndex < end; wordIndex++) {
+    for (let wordIndex = start >> 2; wordIndex * 4 < end; wordIndex++) {
       if (words[wordIndex] === committedWords[wordIndex]) continue;
       for (let index = wordIndex * 4; index < wordIndex * 4 + 4; index++) {
         if (mask[index] !== committedMask[index] && imagePixels[index] !== 0) return true;
@@ -35,13 +43,18 @@ export function createMaskHistory({ width, mask, imagePixels }) {
   }
 
   /**
-   * Records the changes in `rects` as one step. Returns false and records nothing if they affect
-   * only transparent pixels of the image.
+   * Records the changes in the disjoint `rects` as one step, in its last slice. Returns false and
+   * records nothing if they affect only transparent pixels of the image.
    */
-  function commit(rects) {
-    const wordRanges = getWordRanges(rects);
-    if (!wordRanges.some(hasVisibleChange)) return false;
-    undoSteps.push({ rects, patch: transferWords(committedWords, words, wordRanges) });
+  function* commit(rects) {
+    if (!rects.some((rect) => getSpans(rect).some(hasVisibleChange))) return false;
+    const patches = [];
+    for (const rect of rects.flatMap((stepRect) => splitRect(stepRect, ROWS_PER_SLICE))) {
+      patches.push({ rect, patch: createPatch(committedMask, mask, getSpans(rect)) });
+      yield;
+    }
+    copyRects(mask, committedMask, rects);
+    undoSteps.push({ rects, patches });
     if (undoSteps.length > MAX_HISTORY_STEPS) undoSteps.shift();
     redoSteps = [];
     return true;
@@ -49,14 +62,12 @@ export function createMaskHistory({ width, mask, imagePixels }) {
 
   /** Discards the uncommitted changes in `rects`. */
   function rollBack(rects) {
-    for (const { start, end } of getWordRanges(rects)) {
-      words.set(committedWords.subarray(start, end), start);
-    }
+    copyRects(committedMask, mask, rects);
   }
 
-  function applyStep({ rects, patch }, isReversed) {
-    applyPatch(committedWords, patch, isReversed);
-    rollBack(rects);
+  function applyStep({ rects, patches }, isReversed) {
+    for (const { rect, patch } of patches) applyPatch(mask, patch, getSpans(rect), isReversed);
+    copyRects(mask, committedMask, rects);
     return rects;
   }
 

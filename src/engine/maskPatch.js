@@ -1,76 +1,87 @@
-// A patch is the difference between two masks, as a Uint32Array of entries over mask words:
-//   uniform run:  start, count, oldWord, newWord
-//   literal run:  start, LITERAL_FLAG + count, then `count` words of old XOR new
+// A patch is the difference between two masks over a list of spans `{ start, end }`, as a sequence
+// of runs. A run starts with one byte: its kind in the high 2 bits and its length in the low 6. A
+// length of 0 means that a 16-bit length follows. No run crosses the end of a span.
 
-const LITERAL_FLAG = 0x40000000;
+import { createRunFinder } from './maskWords.js';
 
-// Inside a literal run, a uniform run costs its own 4 words and 2 for the next literal header.
-const MIN_UNIFORM_RUN_LENGTH = 6;
+const UNCHANGED = 0x00;
+const ERASED = 0x40;
+const RESTORED = 0x80;
+// Followed by the old value XOR the new value of each pixel.
+const LITERAL = 0xc0;
 
-// A gap of unchanged words that is no longer than a literal header is stored as zeros.
-const MAX_LITERAL_GAP = 2;
+const KIND_BITS = 0xc0;
+const MAX_SHORT_LENGTH = 0x3f;
 
-function createPatchWriter() {
-  const entries = [];
-  let literalCountIndex = 0;
-  let literalEnd = -Infinity;
+/** Returns the patch from `oldMask` to `newMask`. The spans must be disjoint. */
+export function createPatch(oldMask, newMask, spans) {
+  const findOldRunEnd = createRunFinder(oldMask);
+  const findNewRunEnd = createRunFinder(newMask);
+  const bytes = [];
 
-  function writeLiteralRun(start, end, difference) {
-    if (start < literalEnd || start > literalEnd + MAX_LITERAL_GAP) {
-      literalCountIndex = entries.push(start, LITERAL_FLAG) - 1;
-      literalEnd = start;
+  function writeRun(kind, length) {
+    if (length <= MAX_SHORT_LENGTH) bytes.push(kind + length);
+    else bytes.push(kind, length >> 8, length & 255);
+  }
+
+  /** Writes the pixels from `start` on that are partly kept in either mask. Returns their end. */
+  function writeLiteralRun(start, spanEnd) {
+    const headerIndex = bytes.push(LITERAL) - 1;
+    const end = Math.min(start + MAX_SHORT_LENGTH, spanEnd);
+    let changedBits = 0;
+    let index = start;
+    for (; index < end; index++) {
+      const oldValue = oldMask[index];
+      const newValue = newMask[index];
+      if ((oldValue === 0 || oldValue === 255) && (newValue === 0 || newValue === 255)) break;
+      bytes.push(oldValue ^ newValue);
+      changedBits |= oldValue ^ newValue;
     }
-    entries[literalCountIndex] += end - literalEnd;
-    for (; literalEnd < end; literalEnd++) entries.push(literalEnd < start ? 0 : difference);
+    bytes[headerIndex] = (changedBits === 0 ? UNCHANGED : LITERAL) + index - start;
+    if (changedBits === 0) bytes.length = headerIndex + 1;
+    return index;
   }
 
-  function writeRun(start, end, oldWord, newWord) {
-    if (end - start < MIN_UNIFORM_RUN_LENGTH) {
-      writeLiteralRun(start, end, oldWord ^ newWord);
-    } else {
-      entries.push(start, end - start, oldWord, newWord);
-      literalEnd = -Infinity;
+  function writeSpan({ start, end }) {
+    let oldRunEnd = start;
+    let newRunEnd = start;
+    let index = start;
+    while (index < end) {
+      const oldValue = oldMask[index];
+      const newValue = newMask[index];
+      if ((oldValue > 0 && oldValue < 255) || (newValue > 0 && newValue < 255)) {
+        index = writeLiteralRun(index, end);
+        continue;
+      }
+      if (index >= oldRunEnd) oldRunEnd = findOldRunEnd(index, end);
+      if (index >= newRunEnd) newRunEnd = findNewRunEnd(index, end);
+      const runEnd = oldRunEnd < newRunEnd ? oldRunEnd : newRunEnd;
+      const changeKind = newValue === 0 ? ERASED : RESTORED;
+      writeRun(oldValue === newValue ? UNCHANGED : changeKind, runEnd - index);
+      index = runEnd;
     }
   }
 
-  return { writeRun, getPatch: () => new Uint32Array(entries) };
+  spans.forEach(writeSpan);
+  return new Uint8Array(bytes);
 }
 
-function transferRange(oldWords, newWords, { start, end }, writeRun) {
-  let index = start;
-  while (index < end) {
-    const oldWord = oldWords[index];
-    const newWord = newWords[index];
-    const runStart = index++;
-    if (oldWord === newWord) continue;
-    while (index < end && newWords[index] === newWord && oldWords[index] === oldWord) index++;
-    writeRun(runStart, index, oldWord, newWord);
-  }
-  oldWords.set(newWords.subarray(start, end), start);
-}
-
-/**
- * Copies `newWords` to `oldWords` within `wordRanges`, which may overlap, and returns the patch
- * of that change.
- */
-export function transferWords(oldWords, newWords, wordRanges) {
-  const writer = createPatchWriter();
-  for (const range of wordRanges) transferRange(oldWords, newWords, range, writer.writeRun);
-  return writer.getPatch();
-}
-
-/** Changes `words` from the old state of `patch` to its new state, or back if `isReversed`. */
-export function applyPatch(words, patch, isReversed) {
+/** Changes `mask` from the old state of `patch` to its new state, or back if `isReversed`. */
+export function applyPatch(mask, patch, spans, isReversed) {
+  const zeroingKind = isReversed ? RESTORED : ERASED;
   let offset = 0;
-  while (offset < patch.length) {
-    const start = patch[offset++];
-    const count = patch[offset++];
-    if (count < LITERAL_FLAG) {
-      words.fill(patch[isReversed ? offset : offset + 1], start, start + count);
-      offset += 2;
-    } else {
-      const end = start + count - LITERAL_FLAG;
-      for (let index = start; index < end; index++) words[index] ^= patch[offset++];
+  for (const { start, end } of spans) {
+    let index = start;
+    while (index < end) {
+      const header = patch[offset++];
+      const kind = header & KIND_BITS;
+      const runEnd = index + (header - kind || patch[offset++] * 256 + patch[offset++]);
+      if (kind === LITERAL) {
+        for (; index < runEnd; index++) mask[index] ^= patch[offset++];
+      } else if (kind !== UNCHANGED) {
+        mask.fill(kind === zeroingKind ? 0 : 255, index, runEnd);
+      }
+      index = runEnd;
     }
   }
 }

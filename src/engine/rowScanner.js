@@ -10,21 +10,21 @@ const { MIXED, ALL, NONE } = MatchState;
  *
  * A matcher has `findMatch(start, end)` and `findMismatch(start, end)`, which return the first such
  * pixel index in [start, end) or else `end`, and `classifyTile(colorBox, band, column)`, which
- * returns a MatchState. The scanner's two functions take the row `y` as an extra first argument.
+ * returns a MatchState. The scanner's functions take the row `y` as an extra first argument.
  */
 export function createRowScanner({ width, getColorBox }, matcher, columnRange) {
   const firstColumn = columnRange.left >> INDEX_TILE_SHIFT;
   const lastColumn = (columnRange.right - 1) >> INDEX_TILE_SHIFT;
   const tileRunsByBand = [];
 
-  /** Returns, for each column, the run `{ state, right }` of equally classified tiles it is in. */
+  /** Returns, for each column, the run `{ state, left, right }` of equal tiles that contains it. */
   function classifyBand(band) {
     const tileRuns = new Array(lastColumn + 1);
-    let run = { state: MIXED, right: 0 };
+    let run = { state: null };
     for (let column = firstColumn; column <= lastColumn; column++) {
       const colorBox = getColorBox(band, column);
       const state = colorBox ? matcher.classifyTile(colorBox, band, column) : MIXED;
-      if (state !== run.state) run = { state, right: 0 };
+      if (state !== run.state) run = { state, left: column << INDEX_TILE_SHIFT, right: 0 };
       run.right = (column + 1) << INDEX_TILE_SHIFT;
       tileRuns[column] = run;
     }
@@ -48,7 +48,23 @@ export function createRowScanner({ width, getColorBox }, matcher, columnRange) {
     };
   }
 
+  /** Returns the start of the matches around `matchIndex`. The matcher must search backward too. */
+  function findSpanStart(y, matchIndex) {
+    const band = y >> INDEX_TILE_SHIFT;
+    const tileRuns = tileRunsByBand[band] || classifyBand(band);
+    const rowStart = y * width;
+    let index = matchIndex - 1;
+    while (index >= rowStart + columnRange.left) {
+      const { state, left } = tileRuns[(index - rowStart) >> INDEX_TILE_SHIFT];
+      const indexBeforeRun = rowStart + left - 1;
+      index = state === ALL ? indexBeforeRun : matcher.findMismatch(index, indexBeforeRun);
+      if (index > indexBeforeRun) break;
+    }
+    return index + 1;
+  }
+
   return {
+    findSpanStart,
     findMatch: createSearch(NONE, matcher.findMatch),
     findMismatch: createSearch(ALL, matcher.findMismatch),
   };

@@ -62,8 +62,7 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
   const blueLimits = createBlueLimits(seedRed, seedGreen, squaredTolerance);
   const innerCube = findInnerCube([seedRed, seedGreen, seedBlue], squaredTolerance);
 
-  function isMatch(index) {
-    if (subjectPixels[index] === 0) return false;
+  function isColorMatch(index) {
     const pixel = imagePixels[index];
     const blueDelta = ((pixel >> 16) & 255) - seedBlue;
     return blueDelta * blueDelta <= blueLimits[pixel & 0xffff];
@@ -71,20 +70,24 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
 
   function findMatch(start, end) {
     let index = start;
-    while (index < end && !isMatch(index)) index++;
+    while (index < end && (subjectPixels[index] === 0 || !isColorMatch(index))) index++;
     return index;
   }
 
-  // A flood fill spends most of its time here, so the test of an opaque pixel is inlined.
+  /**
+   * Searches backward if `end` is less than `start`. A flood fill spends most of its time here, so
+   * the test of an opaque pixel is inlined.
+   */
   function findMismatch(start, end) {
     const { corner, outsideBits } = innerCube;
-    for (let index = start; index < end; index++) {
+    const step = start < end ? 1 : -1;
+    for (let index = start; index !== end; index += step) {
       const pixel = subjectPixels[index];
       if (((pixel - corner) & outsideBits) === 0) continue;
       if (pixel >= MIN_OPAQUE_PIXEL) {
         const blueDelta = ((pixel >> 16) & 255) - seedBlue;
         if (blueDelta * blueDelta > blueLimits[pixel & 0xffff]) return index;
-      } else if (!isMatch(index)) {
+      } else if (pixel === 0 || !isColorMatch(index)) {
         return index;
       }
     }
@@ -106,5 +109,5 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
     return minSquaredDistance > squaredTolerance ? MatchState.NONE : MatchState.MIXED;
   }
 
-  return { isMatch, findMatch, findMismatch, classifyTile };
+  return { findMatch, findMismatch, classifyTile };
 }
