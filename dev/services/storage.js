@@ -1,14 +1,22 @@
 // Storage in IndexedDB, so that projects survive a reload. A file's key is its path.
 
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import { AppError, ErrorCode } from '../../src/utils/AppError.js';
 import { listDirectoryNames, listFileNames, listNestedPaths } from './directoryListing.js';
 import { assertDiskSpace } from './faults.js';
 
+function createDataUrl(pngBytes) {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(new Blob([pngBytes], { type: 'image/png' }));
+  });
+}
+
 export function createBrowserStorage() {
   const itemStore = createStore('pare-items', 'items');
   const fileStore = createStore('pare-files', 'files');
-  const objectUrls = new Map();
 
   async function writeValue(key, value, store) {
     assertDiskSpace();
@@ -21,21 +29,13 @@ export function createBrowserStorage() {
     return bytes;
   }
 
-  async function deleteFile(path) {
-    await del(path, fileStore);
-    URL.revokeObjectURL(objectUrls.get(path));
-    objectUrls.delete(path);
-  }
-
   async function deleteDirectory(directory) {
-    await Promise.all(listNestedPaths(await keys(fileStore), directory).map(deleteFile));
+    await delMany(listNestedPaths(await keys(fileStore), directory), fileStore);
   }
 
   /** As on a phone, a missing file gives a URI that fails to load. */
   async function getFileUri(path) {
-    const bytes = (await get(path, fileStore)) ?? new Uint8Array();
-    if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(new Blob([bytes])));
-    return objectUrls.get(path);
+    return createDataUrl((await get(path, fileStore)) ?? new Uint8Array());
   }
 
   return {
@@ -45,7 +45,7 @@ export function createBrowserStorage() {
     listKeys: () => keys(itemStore),
     readFile,
     writeFile: (path, bytes) => writeValue(path, bytes, fileStore),
-    deleteFile,
+    deleteFile: (path) => del(path, fileStore),
     deleteDirectory,
     listFiles: async (directory) => listFileNames(await keys(fileStore), directory),
     listDirectories: async (directory) => listDirectoryNames(await keys(fileStore), directory),
