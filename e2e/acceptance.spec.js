@@ -1,7 +1,7 @@
 // The product's 12 acceptance checks.
 
 import { getPixel } from '../test/support/bitmaps.js';
-import { installShareSheet, setFaults } from './support/device.js';
+import { installShareSheet, listSharedFiles, setFaults } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 import {
   LASSO_RADIUS,
@@ -180,7 +180,7 @@ test('check 12: without the add permission, Save explains and Share works', asyn
   app,
   page,
 }) => {
-  const sharedFiles = await installShareSheet(page);
+  await installShareSheet(page);
   await setFaults(page, { deny: 'save' });
   await openExport(app);
 
@@ -188,5 +188,5 @@ test('check 12: without the add permission, Save explains and Share works', asyn
   await expect(app.getText('Allow photo access in Settings')).toBeVisible();
 
   await app.pressControls('Share');
-  await expect.poll(() => sharedFiles).toMatchObject([{ type: 'image/png' }]);
+  await expect.poll(() => listSharedFiles(page)).toMatchObject([{ type: 'image/png' }]);
 });

@@ -1,8 +1,20 @@
-import { test } from './support/fixtures.js';
+import { test as phoneTest } from './support/fixtures.js';
 import { openEditorWithTool } from './support/flows.js';
 import { SUBJECT_CENTER, SUBJECT_COLOR, WALL_COLOR, WALL_POINT } from './support/photos.js';
 
-test.use({ viewport: { width: 1000, height: 720 }, hasTouch: false, isMobile: false });
+const DESKTOP_OPTIONS = {
+  viewport: { width: 1000, height: 720 },
+  hasTouch: false,
+  isMobile: false,
+};
+
+const test = phoneTest.extend({
+  page: async ({ browser }, runTest) => {
+    const page = await browser.newPage(DESKTOP_OPTIONS);
+    await runTest(page);
+    await page.close();
+  },
+});
 
 test('the mouse draws only while its button is down', async ({ app, page }) => {
   const canvas = await openEditorWithTool(app, 'Erase');

@@ -1,6 +1,6 @@
 import { cropBitmap } from '../src/engine/bitmap.js';
 import { locatePoint } from './support/appDriver.js';
-import { installShareSheet, setFaults } from './support/device.js';
+import { installShareSheet, listSharedFiles, setFaults } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 import {
   openBackground,
@@ -59,24 +59,24 @@ test('a double tap saves once', async ({ app, page }) => {
 });
 
 test('Share passes a file with a readable name and the right type', async ({ app, page }) => {
-  const sharedFiles = await installShareSheet(page);
+  await installShareSheet(page);
   await openBackground(app);
 
   await app.pressControls('Color', 'Next', 'JPEG', 'Share');
 
   await expect
-    .poll(() => sharedFiles)
+    .poll(() => listSharedFiles(page))
     .toEqual([{ name: expect.stringMatching(/^Pare-[\d-]+\.jpg$/), type: 'image/jpeg' }]);
 });
 
 for (const outcome of ['cancelled', 'unanswered']) {
   test(`the buttons still work after a share that is ${outcome}`, async ({ app, page }) => {
-    const sharedFiles = await installShareSheet(page, outcome);
+    await installShareSheet(page, outcome);
     await openExport(app);
 
     await app.pressControls('Share', 'Share');
 
-    await expect.poll(() => sharedFiles).toHaveLength(2);
+    await expect.poll(() => listSharedFiles(page)).toHaveLength(2);
     expect((await app.saveToPhotos()).format).toBe('png');
   });
 }

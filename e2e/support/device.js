@@ -55,20 +55,20 @@ export async function pressBackButton(page) {
   await waitUntilIdle(page);
 }
 
-/**
- * Gives the browser a share sheet whose `outcome` is 'shared', 'cancelled' or 'unanswered'.
- * Returns an array that receives `{ name, type }` for each file that is passed to the sheet.
- */
-export async function installShareSheet(page, outcome = 'shared') {
-  const sharedFiles = [];
-  await page.exposeFunction('recordSharedFile', (file) => sharedFiles.push(file));
-  await page.evaluate((shareOutcome) => {
+/** Gives the page a share sheet whose `outcome` is 'shared', 'cancelled' or 'unanswered'. */
+export function installShareSheet(page, outcome = 'shared') {
+  return page.evaluate((shareOutcome) => {
+    window.sharedFiles = [];
     navigator.canShare = () => true;
     navigator.share = async ({ files: [{ name, type }] }) => {
-      await window.recordSharedFile({ name, type });
+      window.sharedFiles.push({ name, type });
       if (shareOutcome === 'cancelled') throw new DOMException('Share canceled', 'AbortError');
       if (shareOutcome === 'unanswered') await new Promise(() => undefined);
     };
   }, outcome);
-  return sharedFiles;
+}
+
+/** Returns `{ name, type }` for each file that was passed to the share sheet. */
+export function listSharedFiles(page) {
+  return page.evaluate(() => window.sharedFiles);
 }

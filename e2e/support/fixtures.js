@@ -33,9 +33,30 @@ function collectViolations(page, { baseURL, allowedWarnings }) {
   return violations;
 }
 
+async function resetPage(page, origin) {
+  await page.removeAllListeners();
+  // Unload the app first, or a pending autosave could write after the storage is cleared.
+  await page.goto('about:blank');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
+  await session.detach();
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
 export const test = baseTest.extend({
   /** Texts of the warnings that the app logs about a fault that the test simulates. */
   allowedWarnings: [[], { option: true }],
+
+  // A new browser context compiles the bundle and CanvasKit again, which doubles a test's duration.
+  workerPage: [
+    async ({ browser }, runTests, { project }) => runTests(await browser.newPage(project.use)),
+    { scope: 'worker' },
+  ],
+
+  page: async ({ workerPage, baseURL }, runTest) => {
+    await runTest(workerPage);
+    await resetPage(workerPage, baseURL);
+  },
 
   /** `startApp(page)` loads the app and returns its driver. Any violation fails the test. */
   startApp: async ({ baseURL, allowedWarnings }, runTest) => {
@@ -49,7 +70,11 @@ export const test = baseTest.extend({
     expect(violationsByPage.flat()).toEqual([]);
   },
 
-  app: async ({ page, startApp }, runTest) => runTest(await startApp(page)),
+  app: async ({ page, startApp }, runTest) => {
+    const app = await startApp(page);
+    await runTest(app);
+    await app.touchscreen.dispose();
+  },
 });
 
 export { expect };

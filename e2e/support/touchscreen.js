@@ -10,8 +10,10 @@ export function interpolatePoints(start, end, stepCount) {
 /** In each method, `points` has one page position per finger, and its index is the finger's id. */
 export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
+  let isTouching = false;
 
   function dispatchTouches(type, points) {
+    isTouching = points.length > 0;
     const touchPoints = points.map(([x, y], id) => ({ id, x, y }));
     return session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
@@ -38,5 +40,10 @@ export async function createTouchscreen(page) {
     ]);
   }
 
-  return { pressFingers, moveFingers, liftFingers, liftFinger, doubleTapPoint };
+  async function dispose() {
+    if (isTouching) await liftFingers();
+    await session.detach();
+  }
+
+  return { pressFingers, moveFingers, liftFingers, liftFinger, doubleTapPoint, dispose };
 }
