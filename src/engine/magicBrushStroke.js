@@ -1,17 +1,14 @@
 import { MAGIC_BRUSH_REACH_FACTOR } from '../constants/limits.js';
 import { getSquaredTolerance } from './colorTolerance.js';
-import { splitRect } from './rect.js';
 import { createRowScanner } from './rowScanner.js';
 import { createSeedMatcher } from './seedMatcher.js';
 import { SURE_CORE_RATIO } from './segmentation/strokePath.js';
+import { splitIntoSlices } from './splitIntoSlices.js';
 import { createStrokeRegion } from './strokeRegion.js';
 import { createTileSet } from './tileSet.js';
 
 // Bounds the work per frame without Smart edges. Pixels farther away are erased when the stroke ends.
 const MAX_LIVE_RADIUS = 400;
-
-// About 5 ms on Hermes at the largest image width.
-const ROWS_PER_SLICE = 64;
 
 /** Adds the visible colors along `segment`, sampled at most 1 px apart, to the Set `seedColors`. */
 function sampleSeedColors({ width, height, imagePixels }, { start, end }, seedColors) {
@@ -93,7 +90,7 @@ export function createMagicBrushStroke(
   function* completeSelection() {
     const eraseMaskSpan = (start, end) => mask.fill(0, start, end);
     const eraseRows = createRowEraser(strokeSeeds, reachRegion, eraseMaskSpan);
-    for (const rowRange of splitRect(reachRegion.rowRange, ROWS_PER_SLICE)) {
+    for (const rowRange of splitIntoSlices(reachRegion.rowRange)) {
       eraseRows(rowRange);
       yield;
     }

@@ -2,6 +2,7 @@ import { createMaskedImage } from './maskedImage.js';
 import { createMaskHistory } from './maskHistory.js';
 import { decontaminateColors } from './matting/decontaminateColors.js';
 import { getFullRect } from './rect.js';
+import { splitIntoSlices } from './splitIntoSlices.js';
 import { createTileIndex } from './tileIndex.js';
 import { createTileSet } from './tileSet.js';
 
@@ -40,9 +41,13 @@ export function createMaskDocument(image, initialMask) {
   }
 
   /** Reports that the step wrote only the mask in `rects`, and updates the subject there. */
-  function publishRects(rects) {
+  function* publishRects(rects) {
     stepTiles.addRects(rects);
-    composeRects(rects);
+    for (const rect of rects.flatMap(splitIntoSlices)) {
+      maskedImage.composeRect(rect);
+      yield;
+    }
+    invalidateRects(rects);
   }
 
   function rollBackStep() {
@@ -54,8 +59,12 @@ export function createMaskDocument(image, initialMask) {
   /** A step that changed no visible pixel adds no history and leaves the mask as it was. */
   function* commitStep() {
     const rects = stepTiles.getRects();
-    if (yield* history.commit(rects)) revision++;
-    else history.rollBack(rects);
+    if (history.hasVisibleChange(rects)) {
+      yield* history.commit(rects);
+      revision++;
+    } else {
+      history.rollBack(rects);
+    }
     stepTiles.clear();
   }
 
@@ -90,6 +99,7 @@ export function createMaskDocument(image, initialMask) {
     reserveRects: stepTiles.addRects,
     markRectsChanged,
     publishRects,
+    hasStepChanges: () => history.hasVisibleChange(stepTiles.getRects()),
     rollBackStep,
     commitStep,
     undo: () => publishRevision(history.undo()),

@@ -79,7 +79,7 @@ export function createMaskEditor({ image, mask }) {
     if (!createStroke) throw new RangeError(`Unknown stroke tool: ${options.tool}`);
     finishPreviousEdit();
     const painter = createStroke(maskDocument, options);
-    stroke = { painter, options, points: [], hasPainted: false };
+    stroke = { painter, options, points: [] };
     extendStroke([point]);
   }
 
@@ -90,22 +90,14 @@ export function createMaskEditor({ image, mask }) {
       stroke.points.push(end);
       return { start, end };
     });
-    const rects = stroke.painter.addSegments(segments);
-    if (rects.length > 0) stroke.hasPainted = true;
-    maskDocument.markRectsChanged(rects);
+    maskDocument.markRectsChanged(stroke.painter.addSegments(segments));
   }
 
   function endStroke() {
     if (!stroke) return;
-    if (stroke.options.tool === 'magicBrush') {
-      hasPendingStep = stroke.hasPainted;
-      pendingWork = completeStep(completeMagicBrush(maskDocument, stroke));
-    } else {
-      // Only the commit tells whether the stroke changed anything, so it is not deferred.
-      pendingWork = maskDocument.commitStep();
-      settle();
-      pendingWork = maskDocument.decontaminateSubject();
-    }
+    const isMagicBrush = stroke.options.tool === 'magicBrush';
+    hasPendingStep = maskDocument.hasStepChanges();
+    pendingWork = completeStep(isMagicBrush ? completeMagicBrush(maskDocument, stroke) : null);
     stroke = null;
     releaseLastTap();
   }

@@ -1,10 +1,7 @@
 import { MAX_HISTORY_STEPS } from '../constants/limits.js';
 import { applyPatch, createPatch } from './maskPatch.js';
 import { allocateMask, getMaskWords } from './maskWords.js';
-import { splitRect } from './rect.js';
-
-// About 10 ms on Hermes for the most ragged masks at the largest image width.
-const ROWS_PER_SLICE = 128;
+import { splitIntoSlices } from './splitIntoSlices.js';
 
 /**
  * Keeps the undo and redo steps of a masked image. `committedMask` equals `mask` except for the
@@ -32,7 +29,7 @@ export function createMaskHistory({ width, mask, imagePixels }) {
     }
   }
 
-  function hasVisibleChange({ start, end }) {
+  function isSpanChanged({ start, end }) {
     for (let wordIndex = start >> 2; wordIndex * 4 < end; wordIndex++) {
       if (words[wordIndex] === committedWords[wordIndex]) continue;
       for (let index = wordIndex * 4; index < wordIndex * 4 + 4; index++) {
@@ -42,14 +39,15 @@ export function createMaskHistory({ width, mask, imagePixels }) {
     return false;
   }
 
-  /**
-   * Records the changes in the disjoint `rects` as one step, in its last slice. Returns false and
-   * records nothing if they affect only transparent pixels of the image.
-   */
+  /** Returns whether an uncommitted change in `rects` affects a visible pixel of the image. */
+  function hasVisibleChange(rects) {
+    return rects.some((rect) => getSpans(rect).some(isSpanChanged));
+  }
+
+  /** Records the changes in the disjoint `rects` as one step. Only its last slice has an effect. */
   function* commit(rects) {
-    if (!rects.some((rect) => getSpans(rect).some(hasVisibleChange))) return false;
     const patches = [];
-    for (const rect of rects.flatMap((stepRect) => splitRect(stepRect, ROWS_PER_SLICE))) {
+    for (const rect of rects.flatMap(splitIntoSlices)) {
       patches.push({ rect, patch: createPatch(committedMask, mask, getSpans(rect)) });
       yield;
     }
@@ -57,7 +55,6 @@ export function createMaskHistory({ width, mask, imagePixels }) {
     undoSteps.push({ rects, patches });
     if (undoSteps.length > MAX_HISTORY_STEPS) undoSteps.shift();
     redoSteps = [];
-    return true;
   }
 
   /** Discards the uncommitted changes in `rects`. */
@@ -99,6 +96,7 @@ export function createMaskHistory({ width, mask, imagePixels }) {
 
   return {
     committedMask,
+    hasVisibleChange,
     commit,
     rollBack,
     undo,

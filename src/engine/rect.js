@@ -36,12 +36,3 @@ export function getBoundingRect(rects) {
     bottom: Math.max(bounds.bottom, rect.bottom),
   }));
 }
-
-/** Splits `rect` into rects of at most `maxHeight` rows. */
-export function splitRect(rect, maxHeight) {
-  const parts = [];
-  for (let top = rect.top; top < rect.bottom; top += maxHeight) {
-    parts.push({ ...rect, top, bottom: Math.min(top + maxHeight, rect.bottom) });
-  }
-  return parts;
-}

@@ -27,9 +27,7 @@ export function* softenSelection(maskDocument, bounds) {
   const previousMask = maskDocument.committedMask;
   maskDocument.reserveRects([expandRect(bounds, EDGE_MARGIN)]);
   const rects = yield* refineEdges({ image, mask, previousMask, bounds });
-  yield;
-  maskDocument.publishRects(rects);
-  yield;
+  yield* maskDocument.publishRects(rects);
 }
 
 /** Completes a Magic Brush stroke. The subject changes only once the selection is final. */
@@ -37,7 +35,7 @@ export function* completeMagicBrush(maskDocument, { painter, points, options }) 
   const rects = yield* painter.completeSelection();
   maskDocument.reserveRects(rects);
   if (!options.smartEdges || rects.length === 0) {
-    maskDocument.publishRects(rects);
+    yield* maskDocument.publishRects(rects);
     return;
   }
   const { image, mask } = maskDocument.maskedImage;
@@ -45,9 +43,7 @@ export function* completeMagicBrush(maskDocument, { painter, points, options }) 
   const bounds = getBoundingRect(rects);
   const radius = options.size / 2;
   yield* restoreSubjectPixels({ image, mask, previousMask, bounds, points, radius });
-  yield;
-  maskDocument.publishRects(rects);
-  yield;
+  yield* maskDocument.publishRects(rects);
   yield* softenSelection(maskDocument, bounds);
 }
 

@@ -26,20 +26,24 @@ const VERTICAL_PATH = [
   { x: 35, y: 70 },
 ];
 
-test('without Smart edges, a stroke equals the per-pixel reference', () => {
-  const strokeArbitrary = createSceneArbitrary((imageSize) => ({
-    ...createStrokeFields(imageSize),
-    intensity: intensityArbitrary,
-  }));
-  assertProperty(strokeArbitrary, ({ points, size, intensity, ...scene }) => {
-    const editor = createMaskEditor(scene);
+test.each([false, true])(
+  'without Smart edges, a stroke equals the per-pixel reference, isPrepared=%s',
+  (isPrepared) => {
+    const strokeArbitrary = createSceneArbitrary((imageSize) => ({
+      ...createStrokeFields(imageSize),
+      intensity: intensityArbitrary,
+    }));
+    assertProperty(strokeArbitrary, ({ points, size, intensity, ...scene }) => {
+      const editor = createMaskEditor(scene);
+      if (isPrepared) runAllSlices(editor);
 
-    drawStroke(editor, points, { ...FORMULA_BRUSH, size, intensity });
+      drawStroke(editor, points, { ...FORMULA_BRUSH, size, intensity });
 
-    const expectedMask = applyReferenceMagicBrush(scene, points, { size, intensity });
-    expect(findDifference(editor.mask, expectedMask)).toBeNull();
-  });
-});
+      const expectedMask = applyReferenceMagicBrush(scene, points, { size, intensity });
+      expect(findDifference(editor.mask, expectedMask)).toBeNull();
+    });
+  },
+);
 
 test('a large brush erases up to three times its radius', () => {
   const editor = createMaskEditor({ image: drawBitmap(1300, 1, () => WALL_COLOR) });
