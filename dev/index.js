@@ -2,7 +2,7 @@
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
-import { emulateBackButton } from './input/backButton.js';
+import { ignoreBackButtonListeners } from './input/backButton.js';
 import { suppressFlings } from './input/flingSuppression.js';
 import { emulatePinchWithWheel } from './input/wheelPinch.js';
 
@@ -12,7 +12,7 @@ async function startApp() {
   const { default: App } = require('../App.js');
   const { createBrowserServices } = require('./services/index.js');
 
-  emulateBackButton();
+  ignoreBackButtonListeners();
   emulatePinchWithWheel();
   suppressFlings();
   const services = createBrowserServices();
