@@ -1,29 +1,94 @@
-import { BYTES_PER_PIXEL } from '../bitmap.js';
-import { expandRect, getFullRect, intersectRects } from '../rect.js';
-import { getMeanColor } from './getMeanColor.js';
+import { getPixelWords } from '../bitmap.js';
+import { createRunFinder } from '../maskWords.js';
+import { expandRect } from '../rect.js';
+import { processInSlices } from '../segmentation/slices.js';
+import { createTileSet } from '../tileSet.js';
+import { createForegroundEstimator } from './foregroundColor.js';
+import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { DIFFERENCE_SPAN, measureRimStatistics } from './rimStatistics.js';
+import { CELL_SIZE, createGrid, dilateCells } from './sparseGrid.js';
 
-const SAMPLE_RADIUS = 2;
+// A pixel's color depends on the four cells whose centers surround it, so on no mask value farther
+// away than this along an axis.
+const DEPENDENCY_RADIUS = 1.5 * CELL_SIZE + DIFFERENCE_SPAN;
 
-/** Gives partly kept pixels the color of the kept pixels beside them. Returns the changed rects. */
-export function* decontaminateColors({ image, mask, subject, rects }) {
-  const affectedRects = rects.map((rect) =>
-    intersectRects(expandRect(rect, SAMPLE_RADIUS), getFullRect(image)),
-  );
-  for (const rect of affectedRects) {
-    decontaminateRect({ image, mask, subject, rect });
-    yield;
-  }
-  return affectedRects;
-}
+const SCANNED_PIXELS_PER_SLICE = 100_000;
+const RIM_PIXELS_PER_SLICE = 2000;
 
-function decontaminateRect({ image, mask, subject, rect }) {
-  for (let y = rect.top; y < rect.bottom; y++) {
-    for (let x = rect.left; x < rect.right; x++) {
-      const index = y * image.width + x;
-      const offset = index * BYTES_PER_PIXEL;
-      if (mask[index] === 255 || subject.data[offset + 3] === 0) continue;
-      const color = getMeanColor({ image, mask, x, y, radius: SAMPLE_RADIUS, maskValue: 255 });
-      subject.data.set(color ?? image.data.subarray(offset, offset + 3), offset);
+/** Returns the `indexes` of the partly kept, visible pixels in `rects`, and their grid `cells`. */
+function* findRimPixels({ width, mask, subjectPixels, grid }, rects) {
+  const findRunEnd = createRunFinder(mask);
+  const hasRim = new Uint8Array(grid.cellCount);
+  const indexes = [];
+  const cells = [];
+
+  function scanSpan(start, end) {
+    let index = start;
+    while (index < end) {
+      const value = mask[index];
+      if (value === 0 || value === 255) {
+        index = findRunEnd(index, end);
+        continue;
+      }
+      if (subjectPixels[index] >= MIN_VISIBLE_PIXEL) {
+        const cell = grid.getCell(index);
+        if (hasRim[cell] === 0) cells.push(cell);
+        hasRim[cell] = 1;
+        indexes.push(index);
+      }
+      index++;
     }
   }
+
+  for (const { left, top, right, bottom } of rects) {
+    const rowsPerSlice = SCANNED_PIXELS_PER_SLICE / (right - left);
+    yield* processInSlices(bottom - top, rowsPerSlice, (startRow, endRow) => {
+      for (let y = top + startRow; y < top + endRow; y++)
+        scanSpan(y * width + left, y * width + right);
+    });
+  }
+  return { indexes, cells };
+}
+
+/** Writes the RGB of `getColor(index)` to the subject, and returns the cells that changed. */
+function* recolorPixels({ subjectPixels, grid }, { indexes, cells }, getColor) {
+  const isChanged = new Uint8Array(grid.cellCount);
+  yield* processInSlices(indexes.length, RIM_PIXELS_PER_SLICE, (start, end) => {
+    for (let position = start; position < end; position++) {
+      const index = indexes[position];
+      const color = getColor(index);
+      const oldPixel = subjectPixels[index];
+      if (color === (oldPixel & 0xffffff)) continue;
+      subjectPixels[index] = (oldPixel & 0xff000000) | color;
+      isChanged[grid.getCell(index)] = 1;
+    }
+  });
+  return cells.filter((cell) => isChanged[cell] === 1);
+}
+
+/**
+ * Removes the old background's color from the partly kept pixels of `subject` after `mask` changed
+ * in `rects`, where `subject` must hold the plain product of `image` and `mask`. The result depends
+ * on `image` and `mask` alone, whatever the sequence of updates. Yields between slices of work, and
+ * returns rects that cover the changes.
+ */
+export function* decontaminateColors({ image, mask, subject, rects }) {
+  const { width, height } = image;
+  const grid = createGrid(image);
+  const pixels = getPixelWords(image);
+  const scene = { width, height, pixels, mask, subjectPixels: getPixelWords(subject), grid };
+  const tiles = createTileSet(image);
+
+  tiles.addRects(rects.map((rect) => expandRect(rect, DEPENDENCY_RADIUS)));
+  const rim = yield* findRimPixels(scene, tiles.takeRects());
+  if (rim.indexes.length === 0) return [];
+  const statistics = yield* measureRimStatistics(scene, yield* dilateCells(grid, rim.cells));
+  const changedCells = yield* recolorPixels(
+    scene,
+    rim,
+    createForegroundEstimator(scene, statistics),
+  );
+
+  tiles.addRects(changedCells.map(grid.getCellRect));
+  return tiles.getRects();
 }

@@ -1,37 +1,42 @@
-import { clamp } from '../../utils/clamp.js';
-import { BYTES_PER_PIXEL } from '../bitmap.js';
-import { expandRect, getFullRect, intersectRects } from '../rect.js';
-import { getMeanColor } from './getMeanColor.js';
+import { getPixelWords } from '../bitmap.js';
+import { createTileSet } from '../tileSet.js';
+import { findBoundaryPairs } from './boundaryPairs.js';
+import { applyColorModel, fitColorModel } from './colorModel.js';
+import { findEdgeBand, processBand } from './edgeBand.js';
+import { traceEdgeRamps } from './edgeRamps.js';
+import { excludeHardEdges } from './hardEdges.js';
+import { filterAlongLuma } from './lumaFilter.js';
+import { removeSeams } from './seams.js';
+import { createGrid } from './sparseGrid.js';
+import { removeSpecks } from './specks.js';
 
-/** Writes soft alpha into `mask` along the boundary of the selection. Returns the changed rects. */
+/**
+ * Gives the boundary of a selection soft alpha. `mask` must equal `previousMask` with the selection,
+ * which lies inside `bounds`, set to 0. Writes to `mask` only within 8 px of the boundary between
+ * selected and kept pixels, and never above `previousMask`. Yields between slices of work, and
+ * returns rects that cover the changes.
+ */
 export function* refineEdges({ image, mask, previousMask, bounds }) {
-  const rect = intersectRects(expandRect(bounds, 1), expandRect(getFullRect(image), -1));
-  const hardMask = mask.slice();
-  for (let y = rect.top; y < rect.bottom; y++) {
-    refineRow({ image, mask, hardMask, previousMask, rect, y });
-    if (y % 16 === 0) yield;
-  }
-  return [rect];
-}
+  const { width, height } = image;
+  const grid = createGrid(image);
+  const scene = { width, height, pixels: getPixelWords(image), mask, previousMask, grid };
 
-function refineRow({ image, mask, hardMask, previousMask, rect, y }) {
-  const isSelected = (index) => hardMask[index] !== previousMask[index];
-  for (let x = rect.left; x < rect.right; x++) {
-    const index = y * image.width + x;
-    if (hardMask[index] === 0) continue;
-    if (![1, -1, image.width, -image.width].some((step) => isSelected(index + step))) continue;
-    const window = { image, mask: hardMask, x, y, radius: 4 };
-    const foreground = getMeanColor({ ...window, maskValue: 255 });
-    const background = getMeanColor({ ...window, maskValue: 0 });
-    if (!foreground || !background) continue;
-    let projection = 0;
-    let contrast = 0;
-    for (let channel = 0; channel < 3; channel++) {
-      const span = foreground[channel] - background[channel];
-      projection += span * (image.data[index * BYTES_PER_PIXEL + channel] - background[channel]);
-      contrast += span * span;
-    }
-    if (contrast > 0)
-      mask[index] = clamp(Math.round((255 * projection) / contrast), 0, mask[index]);
-  }
+  const boundary = yield* excludeHardEdges(scene, yield* findBoundaryPairs(scene, bounds));
+  if (boundary.keptIndexes.length === 0) return [];
+  const band = yield* findEdgeBand(scene, boundary);
+
+  yield* removeSeams(scene, boundary, band);
+  yield* removeSpecks(scene, boundary, band);
+  const cellModels = yield* fitColorModel(scene, boundary, band);
+  yield* traceEdgeRamps(scene, boundary, band);
+  yield* applyColorModel(scene, band, cellModels);
+  const values = yield* filterAlongLuma(scene, band);
+  yield* processBand(band, (index, position) => {
+    const limit = previousMask[index];
+    mask[index] = values[position] < limit ? values[position] : limit;
+  });
+
+  const changedTiles = createTileSet(image);
+  changedTiles.addRects(band.cells.map(grid.getCellRect));
+  return changedTiles.getRects();
 }

@@ -1,0 +1,82 @@
+import { scaleVector } from './colorAlgebra.js';
+import { measureSideColors } from './colorStatistics.js';
+import { fitDiscriminant } from './discriminant.js';
+import { MAX_DEPTH, processBand } from './edgeBand.js';
+import { getLinearStep } from './linearStep.js';
+import { getModelConfidence, measureBoundaryShape } from './modelConfidence.js';
+import { createInterpolator, dilateCells, processCells } from './sparseGrid.js';
+
+// The first four channels are premultiplied by the sum of the two confidences, so a cell without a
+// model has no effect on the interpolated one.
+const RED_CHANNEL = 0;
+const GREEN_CHANNEL = 1;
+const BLUE_CHANNEL = 2;
+const BIAS_CHANNEL = 3;
+const KEPT_CONFIDENCE_CHANNEL = 4;
+const SELECTED_CONFIDENCE_CHANNEL = 5;
+const CHANNEL_COUNT = 6;
+
+// Estimates beyond these are the noise and texture of a pure side, and become exactly 0 or 1.
+const CLEAR_ESTIMATE = 0.06;
+const OPAQUE_ESTIMATE = 0.9;
+
+// The largest change of alpha at the band's limit, and its growth per unit of depth toward the
+// boundary. A larger change would show as a step where the band ends.
+const LIMIT_CHANGE = 0.25;
+const CHANGE_PER_DEPTH = 0.03;
+
+/**
+ * Returns the per-cell models that recover hair and fur. Alpha is locally a linear function of color
+ * (Levin, Lischinski and Weiss, 2008), so it can be fitted on a coarse grid and interpolated.
+ */
+export function* fitColorModel(scene, boundary, band) {
+  const cells = yield* dilateCells(scene.grid, band.cells);
+  const { getForeground, getBackground } = yield* measureSideColors(scene, band, cells);
+  const getShape = yield* measureBoundaryShape(scene, { boundary, band, cells });
+  const models = new Float32Array(scene.grid.cellCount * CHANNEL_COUNT);
+  yield* processCells(cells, (cell) => {
+    const foreground = getForeground(cell);
+    const background = getBackground(cell);
+    const shape = getShape(cell);
+    const discriminant = foreground && background && fitDiscriminant(foreground, background);
+    if (!shape || !discriminant) return;
+    const { kept, selected } = getModelConfidence(discriminant, shape);
+    const { red, green, blue } = scaleVector(discriminant.weights, kept + selected);
+    const bias = discriminant.bias * (kept + selected);
+    models.set([red, green, blue, bias, kept, selected], cell * CHANNEL_COUNT);
+  });
+  return models;
+}
+
+function limitChange(alpha, depth) {
+  if (depth > 0) {
+    const minAlpha = 1 - LIMIT_CHANGE - CHANGE_PER_DEPTH * (MAX_DEPTH - depth);
+    return alpha > minAlpha ? alpha : minAlpha;
+  }
+  const maxAlpha = LIMIT_CHANGE + CHANGE_PER_DEPTH * (MAX_DEPTH + depth);
+  return alpha < maxAlpha ? alpha : maxAlpha;
+}
+
+/** Moves the mask toward the estimate of `models` as far as they are trusted. */
+export function* applyColorModel(scene, band, models) {
+  const { pixels, mask, grid } = scene;
+  const { depths } = band;
+  const { moveToPixel, readChannel } = createInterpolator(grid, models);
+  yield* processBand(band, (index) => {
+    moveToPixel(index);
+    const keptConfidence = readChannel(KEPT_CONFIDENCE_CHANNEL);
+    const selectedConfidence = readChannel(SELECTED_CONFIDENCE_CHANNEL);
+    const depth = depths[index];
+    const confidence = depth > 0 ? keptConfidence : selectedConfidence;
+    if (confidence === 0) return;
+    const pixel = pixels[index];
+    const weightedEstimate =
+      readChannel(RED_CHANNEL) * (pixel & 255) +
+      readChannel(GREEN_CHANNEL) * ((pixel >> 8) & 255) +
+      readChannel(BLUE_CHANNEL) * ((pixel >> 16) & 255) +
+      readChannel(BIAS_CHANNEL);
+    const estimate = weightedEstimate / (keptConfidence + selectedConfidence);
+    const alpha = limitChange(getLinearStep(estimate, CLEAR_ESTIMATE, OPAQUE_ESTIMATE), depth);
+    mask[index] += confidence * (255 * alpha - mask[index]) + 0.5;
+  });
+}

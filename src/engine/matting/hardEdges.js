@@ -1,0 +1,60 @@
+import { countStepsToFrame, processPairs } from './boundaryPairs.js';
+import { getBlendFraction, getSquaredBlendError } from './pixelColors.js';
+import { dilateCells, poolCells } from './sparseGrid.js';
+
+// Rounding moves an anti-aliased pixel at most this far off the line between its two colors.
+const MAX_SQUARED_ROUNDING_ERROR = 3;
+
+// Flat artwork has a few pairs that look soft, at one-pixel details. Photos and anti-aliased
+// artwork have a few that look hard, where an edge happens to follow the pixel grid.
+const MIN_HARD_PAIR_SHARE = 0.7;
+
+function hasIdenticalNeighbor({ width, pixels }, index) {
+  const pixel = pixels[index];
+  for (let center = index - width; center <= index + width; center += width) {
+    if (pixels[center - 1] === pixel || pixels[center + 1] === pixel) return true;
+    if (center !== index && pixels[center] === pixel) return true;
+  }
+  return false;
+}
+
+/** Tests whether `index` belongs to an area or line of one color that abuts `oppositeIndex`. */
+function isFlatPixel(scene, index, oppositeIndex) {
+  if (!hasIdenticalNeighbor(scene, index)) return false;
+  const step = index - oppositeIndex;
+  if (countStepsToFrame(scene, index, step) === 0) return true;
+  const pixel = scene.pixels[index];
+  const opposite = scene.pixels[oppositeIndex];
+  const inner = scene.pixels[index + step];
+  const fraction = getBlendFraction(pixel, opposite, inner);
+  if (fraction === 0 || fraction === 1) return true;
+  return getSquaredBlendError(pixel, opposite, inner) > MAX_SQUARED_ROUNDING_ERROR;
+}
+
+/** Returns `boundary` without the stretches that separate flat colors with no blended pixels. */
+export function* excludeHardEdges(scene, boundary) {
+  const { grid } = scene;
+  const pairCounts = new Uint16Array(grid.cellCount);
+  const votes = new Float64Array(grid.cellCount);
+  const boundaryCells = [];
+  let hardPairCount = 0;
+  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
+    const cell = grid.getCell(keptIndex);
+    if (pairCounts[cell]++ === 0) boundaryCells.push(cell);
+    const isHard =
+      isFlatPixel(scene, keptIndex, selectedIndex) && isFlatPixel(scene, selectedIndex, keptIndex);
+    if (isHard) hardPairCount++;
+    votes[cell] += (isHard ? 1 : 0) - MIN_HARD_PAIR_SHARE;
+  });
+  if (hardPairCount === 0) return boundary;
+
+  const cells = yield* dilateCells(grid, boundaryCells);
+  yield* poolCells({ grid, cells, sums: votes, decay: 0.25 });
+  const softBoundary = { selectedIndexes: [], keptIndexes: [] };
+  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
+    if (votes[grid.getCell(keptIndex)] >= 0) return;
+    softBoundary.selectedIndexes.push(selectedIndex);
+    softBoundary.keptIndexes.push(keptIndex);
+  });
+  return softBoundary;
+}
