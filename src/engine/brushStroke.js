@@ -2,10 +2,10 @@ import { clamp } from '../utils/clamp.js';
 import { createCapsule } from './capsule.js';
 import { createTileSet } from './tileSet.js';
 
-// The soft edge is about 3 pt wide on screen at the default brush size. Its upper limit bounds the
-// per-pixel work of the largest brush.
+// The soft edge of the default brush is 3 pt on screen, or 16 px of the largest image at 1× zoom.
+// Larger brushes keep that width, which bounds their per-pixel work.
 const FEATHER_RATIO = 0.15;
-const FEATHER_RANGE = { min: 1, max: 24 };
+const FEATHER_RANGE = { min: 1, max: 16 };
 
 // No point is farther than this from the center of its pixel, so any brush fully covers the pixels
 // under its center line.

@@ -31,29 +31,34 @@ function addEdge(rows, top, start, end) {
 }
 
 /** Returns the spans between the outline's pixels. The first and the last are unbounded. */
-function findGaps(crossings) {
+function findGaps(crossings, rowIndex) {
   const gaps = [];
   let left = -Infinity;
   for (const span of mergeSpans(crossings)) {
-    gaps.push({ left, right: span.left, isOutside: false });
+    gaps.push({ rowIndex, left, right: span.left, isOutside: false });
     left = span.right;
   }
-  gaps.push({ left, right: Infinity, isOutside: false });
+  gaps.push({ rowIndex, left, right: Infinity, isOutside: false });
   return gaps;
 }
 
 function markOutsideGaps(rows) {
-  const stack = [{ rowIndex: 0, left: -Infinity, right: Infinity }];
-  while (stack.length > 0) {
-    const { rowIndex, left, right } = stack.pop();
-    for (const gap of rows[rowIndex]?.gaps ?? []) {
+  const stack = [];
+
+  function markOverlappingGaps({ gaps }, { left, right }) {
+    for (let index = 0; index < gaps.length; index++) {
+      const gap = gaps[index];
       if (gap.isOutside || gap.right <= left || gap.left >= right) continue;
       gap.isOutside = true;
-      stack.push(
-        { rowIndex: rowIndex + 1, left: gap.left, right: gap.right },
-        { rowIndex: rowIndex - 1, left: gap.left, right: gap.right },
-      );
+      stack.push(gap);
     }
+  }
+
+  markOverlappingGaps(rows[0], { left: -Infinity, right: Infinity });
+  while (stack.length > 0) {
+    const gap = stack.pop();
+    if (gap.rowIndex > 0) markOverlappingGaps(rows[gap.rowIndex - 1], gap);
+    if (gap.rowIndex < rows.length - 1) markOverlappingGaps(rows[gap.rowIndex + 1], gap);
   }
 }
 
@@ -68,7 +73,9 @@ export function traceLassoRows(path, pathBounds) {
     gaps: null,
   }));
   path.forEach((point, index) => addEdge(rows, top, point, path[(index + 1) % path.length]));
-  for (const row of rows) row.gaps = findGaps(row.crossings);
+  rows.forEach((row, rowIndex) => {
+    row.gaps = findGaps(row.crossings, rowIndex);
+  });
   markOutsideGaps(rows);
   return (y) => rows[y - top];
 }

@@ -19,6 +19,7 @@ export function createMaskDocument(image, initialMask) {
   const dirtyTiles = createTileSet(image);
   const contaminatedTiles = createTileSet(image);
   let isBaseMaskFullyKept = !initialMask || maskedImage.isFullyKept();
+  let isDecontaminating = false;
   let revision = 0;
 
   if (!isBaseMaskFullyKept) contaminatedTiles.addRects([getFullRect(image)]);
@@ -80,6 +81,7 @@ export function createMaskDocument(image, initialMask) {
     stepTiles.clear();
     contaminatedTiles.clear();
     isBaseMaskFullyKept = true;
+    isDecontaminating = false;
     revision++;
   }
 
@@ -87,7 +89,11 @@ export function createMaskDocument(image, initialMask) {
   function* decontaminateSubject() {
     const rects = contaminatedTiles.getRects();
     if (rects.length === 0) return;
+    // An abandoned run never reported which pixels it changed.
+    if (isDecontaminating) dirtyTiles.addRects([getFullRect(image)]);
+    isDecontaminating = true;
     dirtyTiles.addRects(yield* decontaminateColors({ image, mask, subject, rects }));
+    isDecontaminating = false;
     contaminatedTiles.clear();
   }
 

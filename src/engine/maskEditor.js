@@ -18,66 +18,76 @@ const STROKE_FACTORIES = {
 export function createMaskEditor({ image, mask }) {
   const maskDocument = createMaskDocument(image, mask);
   const { maskedImage, tileIndex } = maskDocument;
-  let pendingWork = mask ? maskDocument.decontaminateSubject() : null;
-  // True while the pending work holds a visible change that is not in the history yet.
+  // Two generators, run in this order: the rest of the last step, and the color update after it.
+  let stepWork = null;
+  let colorWork = mask ? maskDocument.decontaminateSubject() : null;
+  // True while `stepWork` holds a visible change that is not in the history yet.
   let hasPendingStep = false;
   let stroke = null;
   let lastTap = null;
   let autoStatus = 'idle';
   let autoProgress = 0;
 
-  function runPendingSlice() {
+  function closeStep() {
+    stroke = null;
+    stepWork = null;
+    hasPendingStep = false;
+    if (autoStatus === 'running') autoStatus = 'idle';
+    colorWork = maskDocument.decontaminateSubject();
+  }
+
+  function discardStep() {
+    maskDocument.rollBackStep();
+    closeStep();
+  }
+
+  /** Runs the generator `refinement`, if any, and commits the step. A failed step is rolled back. */
+  function* completeStep(refinement) {
     try {
-      const { done, value } = pendingWork.next();
-      if (done) pendingWork = null;
-      else if (autoStatus === 'running' && value > autoProgress) autoProgress = value;
+      if (refinement) yield* refinement;
+      yield* maskDocument.commitStep();
+      closeStep();
     } catch (error) {
       discardStep();
-      pendingWork = null;
       throw error;
-    } finally {
-      if (!pendingWork && autoStatus === 'running') autoStatus = 'idle';
     }
+  }
+
+  function isSettled() {
+    return !stepWork && !colorWork;
   }
 
   /** Runs one slice of refinement, or else of idle preparation. Returns true while work remains. */
   function runSlice() {
-    if (pendingWork) runPendingSlice();
-    else if (!stroke) tileIndex.prepareNextBand();
-    return pendingWork !== null || (!stroke && !tileIndex.isPrepared());
+    if (stepWork) {
+      const progress = stepWork.next().value;
+      if (autoStatus === 'running' && progress > autoProgress) autoProgress = progress;
+    } else if (colorWork) {
+      if (colorWork.next().done) colorWork = null;
+    } else if (!stroke) {
+      tileIndex.prepareNextBand();
+    }
+    return !isSettled() || (!stroke && !tileIndex.isPrepared());
   }
 
   function settle() {
-    while (pendingWork) runPendingSlice();
+    while (!isSettled()) runSlice();
   }
 
-  function discardStep() {
-    stroke = null;
-    hasPendingStep = false;
-    maskDocument.rollBackStep();
-    pendingWork = maskDocument.decontaminateSubject();
-  }
-
+  /** Commits the last step. No edit reads the updated colors, so none waits for `colorWork`. */
   function finishPreviousEdit() {
     endStroke();
-    settle();
+    while (stepWork) runSlice();
     autoStatus = 'idle';
     autoProgress = 0;
-  }
-
-  /** Runs the generator `refinement`, if any, and then commits the step. */
-  function* completeStep(refinement) {
-    if (refinement) yield* refinement;
-    yield* maskDocument.commitStep();
-    hasPendingStep = false;
-    yield;
-    yield* maskDocument.decontaminateSubject();
   }
 
   function beginStroke(point, options) {
     const createStroke = STROKE_FACTORIES[options.tool];
     if (!createStroke) throw new RangeError(`Unknown stroke tool: ${options.tool}`);
     finishPreviousEdit();
+    // The color update would read the mask while the stroke writes it, so it restarts afterward.
+    colorWork = null;
     const painter = createStroke(maskDocument, options);
     stroke = { painter, options, points: [] };
     extendStroke([point]);
@@ -97,7 +107,7 @@ export function createMaskEditor({ image, mask }) {
     if (!stroke) return;
     const isMagicBrush = stroke.options.tool === 'magicBrush';
     hasPendingStep = maskDocument.hasStepChanges();
-    pendingWork = completeStep(isMagicBrush ? completeMagicBrush(maskDocument, stroke) : null);
+    stepWork = completeStep(isMagicBrush ? completeMagicBrush(maskDocument, stroke) : null);
     stroke = null;
     releaseLastTap();
   }
@@ -112,7 +122,7 @@ export function createMaskEditor({ image, mask }) {
     if (!bounds) return;
     maskDocument.markRectsChanged([bounds]);
     hasPendingStep = true;
-    pendingWork = completeStep(tap.smartEdges ? softenSelection(maskDocument, bounds) : null);
+    stepWork = completeStep(tap.smartEdges ? softenSelection(maskDocument, bounds) : null);
   }
 
   function applyMagicTap(point, options) {
@@ -141,7 +151,7 @@ export function createMaskEditor({ image, mask }) {
     finishPreviousEdit();
     releaseLastTap();
     autoStatus = 'running';
-    pendingWork = completeStep(runAuto(options));
+    stepWork = completeStep(runAuto(options));
   }
 
   function traverseHistory(canTraverse, traverse) {
@@ -149,7 +159,7 @@ export function createMaskEditor({ image, mask }) {
     releaseLastTap();
     if (!canTraverse()) return;
     traverse();
-    pendingWork = maskDocument.decontaminateSubject();
+    closeStep();
   }
 
   function reset() {
@@ -157,6 +167,7 @@ export function createMaskEditor({ image, mask }) {
     if (!maskDocument.isPristine()) maskDocument.reset();
     finishPreviousEdit();
     releaseLastTap();
+    settle();
   }
 
   function getState() {
@@ -165,7 +176,7 @@ export function createMaskEditor({ image, mask }) {
       canRedo: !hasPendingStep && maskDocument.canRedo(),
       isPristine: !hasPendingStep && maskDocument.isPristine(),
       isStroking: stroke !== null,
-      isSettled: pendingWork === null,
+      isSettled: isSettled(),
       lastTapIntensity: lastTap?.intensity ?? null,
       autoStatus,
       autoProgress,

@@ -2,12 +2,13 @@ import { MAX_HISTORY_STEPS } from '../constants/limits.js';
 import { applyPatch, createPatch } from './maskPatch.js';
 import { allocateMask, getMaskWords } from './maskWords.js';
 import { splitIntoSlices } from './splitIntoSlices.js';
+import { createTileSet } from './tileSet.js';
 
 /**
  * Keeps the undo and redo steps of a masked image. `committedMask` equals `mask` except for the
  * changes of the step in progress. Only the mask is written, never the subject.
  */
-export function createMaskHistory({ width, mask, imagePixels }) {
+export function createMaskHistory({ width, height, mask, imagePixels }) {
   const committedMask = allocateMask(mask.length);
   committedMask.set(mask);
   const words = getMaskWords(mask);
@@ -47,12 +48,20 @@ export function createMaskHistory({ width, mask, imagePixels }) {
   /** Records the changes in the disjoint `rects` as one step. Only its last slice has an effect. */
   function* commit(rects) {
     const patches = [];
+    const changedTiles = createTileSet({ width, height });
+    const onChange = (start, end) => {
+      const y = Math.floor(start / width);
+      changedTiles.addSpan(y, start - y * width, end - y * width);
+    };
     for (const rect of rects.flatMap(splitIntoSlices)) {
-      patches.push({ rect, patch: createPatch(committedMask, mask, getSpans(rect)) });
+      const spans = getSpans(rect);
+      const patch = createPatch({ oldMask: committedMask, newMask: mask, spans, onChange });
+      patches.push({ rect, patch });
       yield;
     }
-    copyRects(mask, committedMask, rects);
-    undoSteps.push({ rects, patches });
+    const changedRects = changedTiles.getRects();
+    copyRects(mask, committedMask, changedRects);
+    undoSteps.push({ changedRects, patches });
     if (undoSteps.length > MAX_HISTORY_STEPS) undoSteps.shift();
     redoSteps = [];
   }
@@ -62,10 +71,10 @@ export function createMaskHistory({ width, mask, imagePixels }) {
     copyRects(committedMask, mask, rects);
   }
 
-  function applyStep({ rects, patches }, isReversed) {
+  function applyStep({ changedRects, patches }, isReversed) {
     for (const { rect, patch } of patches) applyPatch(mask, patch, getSpans(rect), isReversed);
-    copyRects(mask, committedMask, rects);
-    return rects;
+    copyRects(mask, committedMask, changedRects);
+    return changedRects;
   }
 
   /** Returns the changed rects. Requires `canUndo()`. */

@@ -62,16 +62,15 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
   const blueLimits = createBlueLimits(seedRed, seedGreen, squaredTolerance);
   const innerCube = findInnerCube([seedRed, seedGreen, seedBlue], squaredTolerance);
 
-  function isColorMatch(index) {
-    const pixel = imagePixels[index];
-    const blueDelta = ((pixel >> 16) & 255) - seedBlue;
-    return blueDelta * blueDelta <= blueLimits[pixel & 0xffff];
-  }
-
   function findMatch(start, end) {
-    let index = start;
-    while (index < end && (subjectPixels[index] === 0 || !isColorMatch(index))) index++;
-    return index;
+    for (let index = start; index < end; index++) {
+      let pixel = subjectPixels[index];
+      if (pixel === 0) continue;
+      if (pixel < MIN_OPAQUE_PIXEL) pixel = imagePixels[index];
+      const blueDelta = ((pixel >> 16) & 255) - seedBlue;
+      if (blueDelta * blueDelta <= blueLimits[pixel & 0xffff]) return index;
+    }
+    return end;
   }
 
   /**
@@ -87,7 +86,7 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
       if (pixel >= MIN_OPAQUE_PIXEL) {
         const blueDelta = ((pixel >> 16) & 255) - seedBlue;
         if (blueDelta * blueDelta > blueLimits[pixel & 0xffff]) return index;
-      } else if (pixel === 0 || !isColorMatch(index)) {
+      } else if (findMatch(index, index + 1) !== index) {
         return index;
       }
     }

@@ -31,14 +31,25 @@ function createStepArbitrary(imageSize, tools) {
     intensity: intensityArbitrary,
     everywhere: fc.boolean(),
     smartEdges: fc.boolean(),
+    sliceCount: fc.nat(12),
   });
 }
 
-function applyStep(editor, { points, ...options }) {
+function drawBatchedStroke(editor, points, options) {
+  editor.beginStroke(points[0], options);
+  editor.extendStroke(points.slice(1));
+  editor.endStroke();
+}
+
+function startStep(editor, { points, ...options }) {
   if (options.tool === 'magicTap') editor.applyMagicTap(points[0], options);
   else if (options.tool === 'auto') editor.applyAuto({ source: editor.image, cropPath: null });
-  else if (STROKE_TOOLS.includes(options.tool)) drawStroke(editor, points, options);
+  else if (STROKE_TOOLS.includes(options.tool)) drawBatchedStroke(editor, points, options);
   else editor[options.tool]();
+}
+
+function applyStep(editor, step) {
+  startStep(editor, step);
   editor.settle();
 }
 
@@ -131,12 +142,25 @@ test('the grouping of points into frames does not change a stroke', () => {
     const batchedEditor = createMaskEditor({ image: editor.image, mask: editor.mask });
     drawStroke(editor, points, options);
 
-    batchedEditor.beginStroke(points[0], options);
-    batchedEditor.extendStroke(points.slice(1));
-    batchedEditor.endStroke();
+    drawBatchedStroke(batchedEditor, points, options);
     batchedEditor.settle();
 
     expect(findDifference(batchedEditor.mask, editor.mask)).toBeNull();
+  });
+});
+
+test('starting an edit before the previous one has settled does not change the result', () => {
+  assertSequenceProperty([...STROKE_TOOLS, 'magicTap', 'undo', 'redo'], (editor, steps) => {
+    const interruptedEditor = createMaskEditor({ image: editor.image, mask: editor.mask });
+    steps.forEach((step) => applyStep(editor, step));
+
+    for (const step of steps) {
+      for (let slice = 0; slice < step.sliceCount; slice++) interruptedEditor.runSlice();
+      startStep(interruptedEditor, step);
+    }
+    interruptedEditor.settle();
+
+    expect(findDifference(interruptedEditor.subject.data, editor.subject.data)).toBeNull();
   });
 });
 
@@ -213,6 +237,15 @@ describe('applyAuto', () => {
     expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
     expect(fractions.at(-1)).toBeGreaterThan(0.5);
     expect(fractions.at(-1)).toBeLessThanOrEqual(1);
+  });
+
+  test('leaves the editor usable if it throws', () => {
+    const editor = createDiscEditor();
+    editor.applyAuto({ source: null, cropPath: [WALL_POINT, DISC_CENTER, { x: 90, y: 5 }] });
+
+    expect(editor.settle).toThrow(TypeError);
+
+    expect(editor.getState()).toMatchObject({ autoStatus: 'idle', isPristine: true });
   });
 
   test('reports noSubject and changes nothing on a plain photo', () => {

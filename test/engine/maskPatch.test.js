@@ -27,18 +27,17 @@ test.each([false, true])('applyPatch reproduces the other mask, isReversed=%s', 
   assertProperty(fc.tuple(maskArbitrary, maskArbitrary), ([oldMask, newMask]) => {
     const mask = (isReversed ? newMask : oldMask).slice();
 
-    applyPatch(mask, createPatch(oldMask, newMask, spans), spans, isReversed);
+    applyPatch(mask, createPatch({ oldMask, newMask, spans, onChange() {} }), spans, isReversed);
 
     expect(findDifference(mask, isReversed ? oldMask : newMask)).toBeNull();
   });
 });
 
 test('a fully erased span takes three bytes', () => {
-  const patch = createPatch(
-    new Uint8Array(PIXEL_COUNT).fill(255),
-    new Uint8Array(PIXEL_COUNT),
-    spans,
-  );
+  const oldMask = new Uint8Array(PIXEL_COUNT).fill(255);
+  const newMask = new Uint8Array(PIXEL_COUNT);
+
+  const patch = createPatch({ oldMask, newMask, spans, onChange() {} });
 
   expect(patch.byteLength).toBe(3 * spans.length);
 });
