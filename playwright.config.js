@@ -37,7 +37,10 @@ export default defineConfig({
     isMobile: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    // Software rendering gives the same pixels on every machine.
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // These flags give the same pixels on every machine and after every repaint.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-partial-raster'],
+    },
   },
 });

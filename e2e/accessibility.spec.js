@@ -14,7 +14,8 @@ import { WALL_POINT } from './support/photos.js';
 import { waitUntilIdle } from './support/waitUntilIdle.js';
 
 const MIN_TARGET_SIZE = 44;
-const CONTROL_SELECTOR = 'button, input, [role=slider], [tabindex="0"]';
+const CONTROL_SELECTOR =
+  ':is(button, input, [role=slider], [tabindex="0"]):not([aria-hidden=true] *)';
 
 function createSteps(openScreen, ...controlNames) {
   return async (app) => {

@@ -19,6 +19,16 @@ function collectDownloads(page) {
   return downloads;
 }
 
+async function exportFeatheredComposite(app) {
+  await openEditorWithWallErased(app);
+  await app.pressControls('Adjust');
+  await app.setSlider('Smooth', 5);
+  await app.pressControls('Done', 'Next');
+  await pickBackgroundPhoto(app);
+  await app.pressControls('Next', 'PNG');
+  return (await app.saveToPhotos()).bitmap;
+}
+
 test('Trim empty edges crops the file to the subject', async ({ app }) => {
   await openExport(app);
 
@@ -30,21 +40,15 @@ test('Trim empty edges crops the file to the subject', async ({ app }) => {
   expect(countDifferentPixels(bitmap, cropBitmap(CUTOUT, subjectBounds))).toBe(0);
 });
 
-test('the file is the same at screen densities 1 and 3', async ({ browser, startApp }) => {
-  async function exportAtDensity(deviceScaleFactor) {
-    const app = await startApp(await browser.newPage({ deviceScaleFactor }));
-    await openEditorWithWallErased(app);
-    await app.pressControls('Adjust');
-    await app.setSlider('Smooth', 5);
-    await app.pressControls('Done', 'Next');
-    await pickBackgroundPhoto(app);
-    await app.pressControls('Next', 'PNG');
-    const { bitmap } = await app.saveToPhotos();
-    await app.page.close();
-    return bitmap;
-  }
+test('the file is the same at screen densities 1 and 3', async ({ app, browser, startApp }) => {
+  const densePage = await browser.newPage({
+    deviceScaleFactor: 3,
+    viewport: { width: 320, height: 568 },
+  });
+  const denseBitmap = await exportFeatheredComposite(await startApp(densePage));
+  await densePage.close();
 
-  expect(countDifferentPixels(await exportAtDensity(3), await exportAtDensity(1))).toBe(0);
+  expect(countDifferentPixels(denseBitmap, await exportFeatheredComposite(app))).toBe(0);
 });
 
 test('a double tap saves once', async ({ app, page }) => {

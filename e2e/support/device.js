@@ -1,7 +1,6 @@
 // Controls and inspects the browser's stand-ins for the phone.
 
 import { AUTOSAVE_DELAY_MS } from '../../src/constants/limits.js';
-import { waitUntilIdle } from './waitUntilIdle.js';
 
 /** Replaces the simulated faults, for example with `{ deny: 'save' }` or `{ disk: 'full' }`. */
 export function setFaults(page, faults) {
@@ -9,28 +8,36 @@ export function setFaults(page, faults) {
   return page.evaluate((url) => window.history.replaceState(null, '', url), query);
 }
 
-/** Runs in the page. Returns the result of `methodName(key)` on an IndexedDB object store. */
-async function queryObjectStore({ storeName, methodName, key }) {
+/** Runs in the page. */
+async function sendStoreRequest({ storeName, methodName, args }) {
   const waitForResult = (request) =>
     new Promise((resolve, reject) => {
       request.onsuccess = () => resolve(request.result);
       request.onerror = () => reject(request.error);
     });
   const database = await waitForResult(indexedDB.open(`pare-${storeName}`));
-  const store = database.transaction(storeName).objectStore(storeName);
-  return waitForResult(store[methodName](key)).finally(() => database.close());
+  const store = database.transaction(storeName, 'readwrite').objectStore(storeName);
+  return waitForResult(store[methodName](...args)).finally(() => database.close());
+}
+
+/** Calls a method of the IndexedDB store 'items' or 'files'. Returns a handle to the result. */
+export function callObjectStore(page, storeName, methodName, ...args) {
+  return page.evaluateHandle(sendStoreRequest, { storeName, methodName, args });
+}
+
+async function readObjectStore(...args) {
+  return (await callObjectStore(...args)).jsonValue();
 }
 
 export function listStoredFiles(page) {
-  return page.evaluate(queryObjectStore, { storeName: 'files', methodName: 'getAllKeys' });
+  return readObjectStore(page, 'files', 'getAllKeys');
 }
 
 /** Returns the stored project records. */
 export async function readStoredProjects(page) {
-  const queryItems = (methodName, key) =>
-    page.evaluate(queryObjectStore, { storeName: 'items', methodName, key });
-  const keys = (await queryItems('getAllKeys')).filter((key) => key.startsWith('project:'));
-  return Promise.all(keys.map(async (key) => JSON.parse(await queryItems('get', key))));
+  const keys = await readObjectStore(page, 'items', 'getAllKeys');
+  const readRecord = async (key) => JSON.parse(await readObjectStore(page, 'items', 'get', key));
+  return Promise.all(keys.filter((key) => key.startsWith('project:')).map(readRecord));
 }
 
 /** Keeps the autosave debounce from ever ending, so that only an immediate save stores edits. */
@@ -47,12 +54,6 @@ export function sendAppToBackground(page) {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
-}
-
-/** In the browser entry, Escape is Android's back button. */
-export async function pressBackButton(page) {
-  await page.keyboard.press('Escape');
-  await waitUntilIdle(page);
 }
 
 /** Gives the page a share sheet whose `outcome` is 'shared', 'cancelled' or 'unanswered'. */
