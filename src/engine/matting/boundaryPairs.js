@@ -4,7 +4,12 @@
 import { createRunFinder } from '../maskWords.js';
 import { expandRect, getFullRect, intersectRects } from '../rect.js';
 import { processInSlices } from '../segmentation/slices.js';
+import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { dilateCells, poolCells } from './sparseGrid.js';
+
+// The weight of a neighboring cell in the statistics of a stretch of boundary.
+const NEIGHBOR_DECAY = 0.25;
 
 const ROWS_PER_SLICE = 16;
 const PAIRS_PER_SLICE = 1500;
@@ -25,21 +30,50 @@ export function processPairs({ selectedIndexes, keptIndexes }, processPair) {
   });
 }
 
+/**
+ * Returns the `cells` of the kept pixels of `boundary`, their `pairCounts`, and the `sums` of
+ * `getValue(selectedIndex, keptIndex)` over the pairs in and around each of them.
+ */
+export function* poolPairValues(grid, boundary, getValue) {
+  const cells = [];
+  const pairCounts = new Uint16Array(grid.cellCount);
+  const sums = new Float64Array(grid.cellCount);
+  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
+    const cell = grid.getCell(keptIndex);
+    if (pairCounts[cell]++ === 0) cells.push(cell);
+    sums[cell] += getValue(selectedIndex, keptIndex);
+  });
+  yield* poolCells({ grid, cells: yield* dilateCells(grid, cells), sums, decay: NEIGHBOR_DECAY });
+  return { cells, pairCounts, sums };
+}
+
+/** Returns the pairs of `boundary` whose kept pixel lies in a cell that passes `isIncluded`. */
+export function* filterPairsByCell(grid, boundary, isIncluded) {
+  const selectedList = createIndexList();
+  const keptList = createIndexList();
+  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
+    if (!isIncluded(grid.getCell(keptIndex))) return;
+    appendIndex(selectedList, selectedIndex);
+    appendIndex(keptList, keptIndex);
+  });
+  return { selectedIndexes: getIndexes(selectedList), keptIndexes: getIndexes(keptList) };
+}
+
 /** Returns the boundary of the selection in `bounds`. Transparent pixels are on neither side. */
 export function* findBoundaryPairs(scene, bounds) {
   const { width, pixels, mask, previousMask } = scene;
   const { left, top, right, bottom } = intersectRects(expandRect(bounds, 1), getFullRect(scene));
   const findRunEnd = createRunFinder(mask);
-  const selectedIndexes = [];
-  const keptIndexes = [];
+  const selectedList = createIndexList();
+  const keptList = createIndexList();
 
   /** Exactly one of the two pixels must be erased. */
   function addPair(firstIndex, secondIndex) {
     const erasedIndex = mask[firstIndex] === 0 ? firstIndex : secondIndex;
     if (previousMask[erasedIndex] === 0) return;
     if (pixels[firstIndex] < MIN_VISIBLE_PIXEL || pixels[secondIndex] < MIN_VISIBLE_PIXEL) return;
-    selectedIndexes.push(erasedIndex);
-    keptIndexes.push(firstIndex + secondIndex - erasedIndex);
+    appendIndex(selectedList, erasedIndex);
+    appendIndex(keptList, firstIndex + secondIndex - erasedIndex);
   }
 
   /** Returns the columns at which the row's erased runs start and end, then Infinity. */
@@ -77,5 +111,5 @@ export function* findBoundaryPairs(scene, bounds) {
       upperTransitions = transitions;
     }
   });
-  return { selectedIndexes, keptIndexes };
+  return { selectedIndexes: getIndexes(selectedList), keptIndexes: getIndexes(keptList) };
 }

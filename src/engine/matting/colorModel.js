@@ -1,19 +1,15 @@
 import { scaleVector } from './colorAlgebra.js';
 import { measureSideColors } from './colorStatistics.js';
 import { fitDiscriminant } from './discriminant.js';
-import { MAX_DEPTH, processBand } from './edgeBand.js';
+import { MAX_DEPTH } from './edgeBand.js';
+import { createGridLookup } from './gridInterpolation.js';
 import { getLinearStep } from './linearStep.js';
 import { getModelConfidence, measureBoundaryShape } from './modelConfidence.js';
-import { createInterpolator, dilateCells, processCells } from './sparseGrid.js';
+import { processCells, processPixels } from './processItems.js';
+import { dilateCells } from './sparseGrid.js';
 
-// The first four channels are premultiplied by the sum of the two confidences, so a cell without a
-// model has no effect on the interpolated one.
-const RED_CHANNEL = 0;
-const GREEN_CHANNEL = 1;
-const BLUE_CHANNEL = 2;
-const BIAS_CHANNEL = 3;
-const KEPT_CONFIDENCE_CHANNEL = 4;
-const SELECTED_CONFIDENCE_CHANNEL = 5;
+// Per cell: three color weights, the bias and two confidences. The first four are premultiplied by
+// the sum of the confidences, so a cell without a model has no effect on the interpolated one.
 const CHANNEL_COUNT = 6;
 
 // Estimates beyond these are the noise and texture of a pure side, and become exactly 0 or 1.
@@ -48,6 +44,19 @@ export function* fitColorModel(scene, boundary, band) {
   return models;
 }
 
+function readModel(channels) {
+  const confidenceSum = channels[4] + channels[5];
+  if (confidenceSum === 0) return null;
+  return {
+    red: channels[0] / confidenceSum,
+    green: channels[1] / confidenceSum,
+    blue: channels[2] / confidenceSum,
+    bias: channels[3] / confidenceSum,
+    keptConfidence: channels[4],
+    selectedConfidence: channels[5],
+  };
+}
+
 function limitChange(alpha, depth) {
   if (depth > 0) {
     const minAlpha = 1 - LIMIT_CHANGE - CHANGE_PER_DEPTH * (MAX_DEPTH - depth);
@@ -61,22 +70,22 @@ function limitChange(alpha, depth) {
 export function* applyColorModel(scene, band, models) {
   const { pixels, mask, grid } = scene;
   const { depths } = band;
-  const { moveToPixel, readChannel } = createInterpolator(grid, models);
-  yield* processBand(band, (index) => {
-    moveToPixel(index);
-    const keptConfidence = readChannel(KEPT_CONFIDENCE_CHANNEL);
-    const selectedConfidence = readChannel(SELECTED_CONFIDENCE_CHANNEL);
-    const depth = depths[index];
-    const confidence = depth > 0 ? keptConfidence : selectedConfidence;
-    if (confidence === 0) return;
+  const getModel = createGridLookup(grid, models, readModel);
+  yield* processPixels(band.indexes, (index) => {
+    const model = getModel(index);
+    if (model === null) return;
     const pixel = pixels[index];
-    const weightedEstimate =
-      readChannel(RED_CHANNEL) * (pixel & 255) +
-      readChannel(GREEN_CHANNEL) * ((pixel >> 8) & 255) +
-      readChannel(BLUE_CHANNEL) * ((pixel >> 16) & 255) +
-      readChannel(BIAS_CHANNEL);
-    const estimate = weightedEstimate / (keptConfidence + selectedConfidence);
+    const estimate =
+      model.red * (pixel & 255) +
+      model.green * ((pixel >> 8) & 255) +
+      model.blue * ((pixel >> 16) & 255) +
+      model.bias;
+    const value = mask[index];
+    if (value === 0 && estimate <= CLEAR_ESTIMATE) return;
+    if (value === 255 && estimate >= OPAQUE_ESTIMATE) return;
+    const depth = depths[index];
+    const confidence = depth > 0 ? model.keptConfidence : model.selectedConfidence;
     const alpha = limitChange(getLinearStep(estimate, CLEAR_ESTIMATE, OPAQUE_ESTIMATE), depth);
-    mask[index] += confidence * (255 * alpha - mask[index]) + 0.5;
+    mask[index] = value + confidence * (255 * alpha - value) + 0.5;
   });
 }

@@ -1,6 +1,7 @@
 import { DEPTH_PER_PIXEL, MAX_DEPTH } from './edgeBand.js';
 import { getSquaredDistance, MIN_VISIBLE_PIXEL } from './pixelColors.js';
-import { getSampleShift, poolCells, processCells, SAMPLE_STRIDE } from './sparseGrid.js';
+import { processCells } from './processItems.js';
+import { getSampleShift, poolCells, SAMPLE_STRIDE } from './sparseGrid.js';
 
 // Per cell: the total weight, 3 sums of channels and 6 sums of their products.
 const MOMENT_COUNT = 10;
@@ -15,6 +16,9 @@ const ERASED_WEIGHT = 8;
 // Kept pixels count less the more they resemble the background, up to about this RGB distance.
 const DISTINCT_DISTANCE = 80;
 
+// A cell outside the band holds no thin detail of the edge, so fewer of its rows are sampled.
+const FAR_ROW_STEP = 3;
+
 const NO_COLOR = -1;
 
 /** Tabulates `getWeight(depth in pixels)` by depth. A pixel outside the band has weight 1. */
@@ -25,10 +29,12 @@ function createDepthWeights(getWeight) {
 }
 
 // Faint strands reach deep into a selection, so its weights fall fourfold with each pixel.
-const SELECTED_WEIGHTS = createDepthWeights((distance) => (1 << (2 * distance)) / (1 << 19));
+const SELECTED_WEIGHTS = createDepthWeights(
+  (distance) => (1 << Math.floor(2 * distance)) / (1 << 19),
+);
 const KEPT_WEIGHTS = createDepthWeights((distance) => distance / 20);
 
-function* sumMoments({ width, pixels, grid }, { cells, decay, getWeight }) {
+function* sumMoments({ width, pixels, mask, grid }, band, { cells, maskValue, decay, getWeight }) {
   const sums = new Float64Array(grid.cellCount * MOMENT_COUNT);
   yield* processCells(cells, (cell) => {
     const { left, top, right, bottom } = grid.getCellRect(cell);
@@ -42,12 +48,18 @@ function* sumMoments({ width, pixels, grid }, { cells, decay, getWeight }) {
     let greenGreen = 0;
     let greenBlue = 0;
     let blueBlue = 0;
-    for (let y = top; y < bottom; y++) {
-      for (let x = left + getSampleShift(y); x < right; x += SAMPLE_STRIDE) {
-        const index = y * width + x;
+    const rowStep = band.pixelCounts[cell] > 0 ? 1 : FAR_ROW_STEP;
+    for (let y = top; y < bottom; y += rowStep) {
+      const rowEnd = y * width + right;
+      for (
+        let index = y * width + left + getSampleShift(y);
+        index < rowEnd;
+        index += SAMPLE_STRIDE
+      ) {
+        if (mask[index] !== maskValue) continue;
         const pixel = pixels[index];
-        const weight = pixel < MIN_VISIBLE_PIXEL ? 0 : getWeight(index, pixel, cell);
-        if (weight === 0) continue;
+        if (pixel < MIN_VISIBLE_PIXEL) continue;
+        const weight = rowStep * getWeight(index, pixel, cell);
         const red = pixel & 255;
         const green = (pixel >> 8) & 255;
         const blue = (pixel >> 16) & 255;
@@ -108,13 +120,14 @@ function fitGaussian(sums, cell) {
  * least likely to be blends. Returns `getBackground(cell)` and `getForeground(cell)`, which give
  * `{ mean, covariance }`, or null without samples.
  */
-export function* measureSideColors(scene, { depths }, cells) {
-  const { mask, previousMask, grid } = scene;
-  const backgroundSums = yield* sumMoments(scene, {
+export function* measureSideColors(scene, band, cells) {
+  const { previousMask, grid } = scene;
+  const { depths } = band;
+  const backgroundSums = yield* sumMoments(scene, band, {
     cells,
+    maskValue: 0,
     decay: BACKGROUND_DECAY,
     getWeight(index) {
-      if (mask[index] !== 0) return 0;
       return previousMask[index] === 0 ? ERASED_WEIGHT : SELECTED_WEIGHTS[-depths[index] | 0];
     },
   });
@@ -125,11 +138,12 @@ export function* measureSideColors(scene, { depths }, cells) {
     backgroundColors[cell] = mean ? mean.red | (mean.green << 8) | (mean.blue << 16) : NO_COLOR;
   });
 
-  const foregroundSums = yield* sumMoments(scene, {
+  const foregroundSums = yield* sumMoments(scene, band, {
     cells,
+    maskValue: 255,
     decay: FOREGROUND_DECAY,
     getWeight(index, pixel, cell) {
-      if (mask[index] !== 255 || backgroundColors[cell] === NO_COLOR) return 0;
+      if (backgroundColors[cell] === NO_COLOR) return 0;
       const squaredDistance = getSquaredDistance(pixel, backgroundColors[cell]);
       const distinctness =
         squaredDistance / (squaredDistance + DISTINCT_DISTANCE * DISTINCT_DISTANCE);

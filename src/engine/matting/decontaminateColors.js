@@ -3,23 +3,24 @@ import { createRunFinder } from '../maskWords.js';
 import { expandRect } from '../rect.js';
 import { processInSlices } from '../segmentation/slices.js';
 import { createTileSet } from '../tileSet.js';
-import { createForegroundEstimator } from './foregroundColor.js';
+import { estimateForeground } from './foregroundColor.js';
+import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { processPixels } from './processItems.js';
 import { DIFFERENCE_SPAN, measureRimStatistics } from './rimStatistics.js';
-import { CELL_SIZE, createGrid, dilateCells } from './sparseGrid.js';
+import { CELL_SIZE, createGrid } from './sparseGrid.js';
 
 // A pixel's color depends on the four cells whose centers surround it, so on no mask value farther
 // away than this along an axis.
 const DEPENDENCY_RADIUS = 1.5 * CELL_SIZE + DIFFERENCE_SPAN;
 
 const SCANNED_PIXELS_PER_SLICE = 100_000;
-const RIM_PIXELS_PER_SLICE = 2000;
 
 /** Returns the `indexes` of the partly kept, visible pixels in `rects`, and their grid `cells`. */
 function* findRimPixels({ width, mask, subjectPixels, grid }, rects) {
   const findRunEnd = createRunFinder(mask);
   const hasRim = new Uint8Array(grid.cellCount);
-  const indexes = [];
+  const rimList = createIndexList();
   const cells = [];
 
   function scanSpan(start, end) {
@@ -34,7 +35,7 @@ function* findRimPixels({ width, mask, subjectPixels, grid }, rects) {
         const cell = grid.getCell(index);
         if (hasRim[cell] === 0) cells.push(cell);
         hasRim[cell] = 1;
-        indexes.push(index);
+        appendIndex(rimList, index);
       }
       index++;
     }
@@ -47,21 +48,19 @@ function* findRimPixels({ width, mask, subjectPixels, grid }, rects) {
         scanSpan(y * width + left, y * width + right);
     });
   }
-  return { indexes, cells };
+  return { indexes: getIndexes(rimList), cells };
 }
 
-/** Writes the RGB of `getColor(index)` to the subject, and returns the cells that changed. */
-function* recolorPixels({ subjectPixels, grid }, { indexes, cells }, getColor) {
+/** Writes the foreground color of each rim pixel, and returns the cells that changed. */
+function* recolorRim(scene, { indexes, cells }, getRegion) {
+  const { subjectPixels, grid } = scene;
   const isChanged = new Uint8Array(grid.cellCount);
-  yield* processInSlices(indexes.length, RIM_PIXELS_PER_SLICE, (start, end) => {
-    for (let position = start; position < end; position++) {
-      const index = indexes[position];
-      const color = getColor(index);
-      const oldPixel = subjectPixels[index];
-      if (color === (oldPixel & 0xffffff)) continue;
-      subjectPixels[index] = (oldPixel & 0xff000000) | color;
-      isChanged[grid.getCell(index)] = 1;
-    }
+  yield* processPixels(indexes, (index) => {
+    const color = estimateForeground(scene, index, getRegion(index));
+    const oldPixel = subjectPixels[index];
+    if (color === (oldPixel & 0xffffff)) return;
+    subjectPixels[index] = (oldPixel & 0xff000000) | color;
+    isChanged[grid.getCell(index)] = 1;
   });
   return cells.filter((cell) => isChanged[cell] === 1);
 }
@@ -82,12 +81,8 @@ export function* decontaminateColors({ image, mask, subject, rects }) {
   tiles.addRects(rects.map((rect) => expandRect(rect, DEPENDENCY_RADIUS)));
   const rim = yield* findRimPixels(scene, tiles.takeRects());
   if (rim.indexes.length === 0) return [];
-  const statistics = yield* measureRimStatistics(scene, yield* dilateCells(grid, rim.cells));
-  const changedCells = yield* recolorPixels(
-    scene,
-    rim,
-    createForegroundEstimator(scene, statistics),
-  );
+  const getRegion = yield* measureRimStatistics(scene, rim.cells);
+  const changedCells = yield* recolorRim(scene, rim, getRegion);
 
   tiles.addRects(changedCells.map(grid.getCellRect));
   return tiles.getRects();

@@ -1,84 +1,120 @@
-import { processInSlices } from '../segmentation/slices.js';
 import { processPairs } from './boundaryPairs.js';
+import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { processPixels } from './processItems.js';
 
-// Depth is the 5-7 chamfer distance (Borgefors, 1986) to the nearest pixel across the boundary.
+// Depth is the Euclidean distance to a pixel across the boundary, in fifths of a pixel.
 export const DEPTH_PER_PIXEL = 5;
-export const DEPTH_PER_DIAGONAL = 7;
-
-/** No pixel at this depth is more than 8 px (Euclidean) from the other side. */
 export const MAX_DEPTH = 8 * DEPTH_PER_PIXEL;
 
-const PIXELS_PER_SLICE = 4000;
+// An offset holds the columns and rows between two pixels in one byte. Offset 0 marks an
+// unreached pixel; like every offset beyond the band, it has the depth MAX_DEPTH + 1.
+const COLUMN_OFFSET = 1;
+const ROW_OFFSET = 16;
+const DEPTHS_BY_OFFSET = Uint8Array.from({ length: 256 }, (_, offset) => {
+  const columns = offset % ROW_OFFSET;
+  const rows = Math.floor(offset / ROW_OFFSET);
+  const depth = Math.ceil(DEPTH_PER_PIXEL * Math.sqrt(columns * columns + rows * rows));
+  return depth > 0 && depth <= MAX_DEPTH ? depth : MAX_DEPTH + 1;
+});
 
-/**
- * Returns the visible pixels within MAX_DEPTH of `boundary`: their `indexes`, nearest first, the
- * grid `cells` that hold them, and `depths` for the whole image, which is positive on the kept
- * side, negative on the erased side and 0 outside the band.
- */
-export function* findEdgeBand({ width, height, pixels, mask, grid }, boundary) {
-  const depths = new Int8Array(width * height);
-  const pixelCounts = new Uint16Array(grid.cellCount);
-  const indexes = [];
-  const cells = [];
+// The search completes one strip of rows at a time, which keeps it and later passes in the cache.
+const ROWS_PER_STRIP = 64;
+const PIXELS_PER_SLICE = 6000;
+
+/** Returns `searchFrom(seedIndexes)`, which spreads the seeds' offsets and adds to `band`. */
+function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets) {
+  const { pixelList, cells, pixelCounts, depths } = band;
   const { getCell } = grid;
+  const queue = createIndexList();
 
-  function spreadDepths(start) {
-    const lastRowStart = width * (height - 1);
-    const sliceEnd = start + PIXELS_PER_SLICE;
-    for (let position = start; position < sliceEnd && position < indexes.length; position++) {
-      const index = indexes[position];
-      const cell = getCell(index);
-      if (pixelCounts[cell]++ === 0) cells.push(cell);
-      const signedDepth = depths[index];
-      const isKept = signedDepth > 0;
-      const sign = isKept ? 1 : -1;
-      const depth = sign * signedDepth;
-      if (depth + DEPTH_PER_PIXEL > MAX_DEPTH) continue;
-      const x = index % width;
-      const leftOffset = x > 0 ? -1 : 0;
-      const rightOffset = x < width - 1 ? 1 : 0;
-      const lastCenter = index < lastRowStart ? index + width : index;
-      for (
-        let center = index < width ? index : index - width;
-        center <= lastCenter;
-        center += width
-      ) {
-        for (let neighbor = center + leftOffset; neighbor <= center + rightOffset; neighbor++) {
-          const oldDepth = sign * depths[neighbor];
-          if (oldDepth !== 0 && oldDepth <= depth + DEPTH_PER_PIXEL) continue;
-          const isDiagonal = center !== index && neighbor !== center;
-          const newDepth = depth + (isDiagonal ? DEPTH_PER_DIAGONAL : DEPTH_PER_PIXEL);
-          if (oldDepth === 0) {
-            if (newDepth > MAX_DEPTH || (mask[neighbor] !== 0) !== isKept) continue;
-            if (pixels[neighbor] < MIN_VISIBLE_PIXEL) continue;
-            indexes.push(neighbor);
-          } else if (oldDepth <= newDepth) continue;
-          depths[neighbor] = sign * newDepth;
-        }
+  function addPixel(index) {
+    const cell = getCell(index);
+    if (pixelCounts[cell]++ === 0) cells.push(cell);
+    appendIndex(pixelList, index);
+  }
+
+  function updatePixel(index, offset, sign) {
+    if ((mask[index] === 0 ? -1 : 1) !== sign || pixels[index] < MIN_VISIBLE_PIXEL) return;
+    if (offsets[index] === 0) addPixel(index);
+    offsets[index] = offset;
+    depths[index] = sign * DEPTHS_BY_OFFSET[offset];
+    appendIndex(queue, index);
+  }
+
+  function spreadOffsets(start) {
+    const end = start + PIXELS_PER_SLICE;
+    for (let position = start; position < end && position < queue.count; position++) {
+      const index = queue.items[position];
+      const y = (index / width) | 0;
+      const x = index - y * width;
+      const sign = depths[index] > 0 ? 1 : -1;
+      const columnOffset = offsets[index] + COLUMN_OFFSET;
+      const columnDepth = DEPTHS_BY_OFFSET[columnOffset];
+      if (x > 0 && columnDepth < DEPTHS_BY_OFFSET[offsets[index - 1]]) {
+        updatePixel(index - 1, columnOffset, sign);
+      }
+      if (x < width - 1 && columnDepth < DEPTHS_BY_OFFSET[offsets[index + 1]]) {
+        updatePixel(index + 1, columnOffset, sign);
+      }
+      const rowOffset = offsets[index] + ROW_OFFSET;
+      const rowDepth = DEPTHS_BY_OFFSET[rowOffset];
+      if (y > 0 && rowDepth < DEPTHS_BY_OFFSET[offsets[index - width]]) {
+        updatePixel(index - width, rowOffset, sign);
+      }
+      if (y < height - 1 && rowDepth < DEPTHS_BY_OFFSET[offsets[index + width]]) {
+        updatePixel(index + width, rowOffset, sign);
       }
     }
   }
 
-  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
-    if (depths[selectedIndex] === 0) indexes.push(selectedIndex);
-    if (depths[keptIndex] === 0) indexes.push(keptIndex);
-    depths[selectedIndex] = -DEPTH_PER_PIXEL;
-    depths[keptIndex] = DEPTH_PER_PIXEL;
-  });
-  for (let start = 0; start < indexes.length; start += PIXELS_PER_SLICE) {
-    spreadDepths(start);
-    yield;
-  }
-  return { indexes, cells, pixelCounts, depths };
+  return function* searchFrom(seedIndexes) {
+    queue.count = 0;
+    yield* processPixels(seedIndexes, (index) => {
+      addPixel(index);
+      appendIndex(queue, index);
+    });
+    for (let start = 0; start < queue.count; start += PIXELS_PER_SLICE) {
+      spreadOffsets(start);
+      yield;
+    }
+  };
 }
 
-/** Calls `processPixel(index, position)` for each pixel of the band and yields between slices. */
-export function processBand({ indexes }, processPixel) {
-  return processInSlices(indexes.length, PIXELS_PER_SLICE, (start, end) => {
-    for (let position = start; position < end; position++)
-      processPixel(indexes[position], position);
+/**
+ * Finds the visible pixels within MAX_DEPTH of `boundary` by propagating offsets (Danielsson, 1980)
+ * breadth first. Returns their `indexes`, of which `boundaryIndexes` touch the boundary, the grid
+ * `cells` that hold them with their `pixelCounts`, and `depths` for the whole image: positive on the
+ * kept side, negative on the erased side and 0 outside the band.
+ */
+export function* findEdgeBand(scene, boundary) {
+  const depths = new Int8Array(scene.mask.length);
+  const offsets = new Uint8Array(scene.mask.length);
+  const stripSize = ROWS_PER_STRIP * scene.width;
+  const strips = Array.from({ length: Math.ceil(depths.length / stripSize) }, () => []);
+
+  function addBoundaryPixel(index, offset, depth) {
+    if (depths[index] === 0) strips[(index / stripSize) | 0].push(index);
+    offsets[index] = offset;
+    depths[index] = depth;
+  }
+
+  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
+    const offset = Math.abs(keptIndex - selectedIndex) === scene.width ? ROW_OFFSET : COLUMN_OFFSET;
+    addBoundaryPixel(selectedIndex, offset, -DEPTH_PER_PIXEL);
+    addBoundaryPixel(keptIndex, offset, DEPTH_PER_PIXEL);
   });
+  const pixelCounts = new Uint16Array(scene.grid.cellCount);
+  const band = { pixelList: createIndexList(), cells: [], pixelCounts, depths };
+  const searchFrom = createOffsetSearch(scene, band, offsets);
+  for (const seedIndexes of strips) yield* searchFrom(seedIndexes);
+  return {
+    indexes: getIndexes(band.pixelList),
+    boundaryIndexes: [].concat(...strips),
+    cells: band.cells,
+    pixelCounts,
+    depths,
+  };
 }
 
 /** Erases a kept pixel of the band and moves it to the erased side. */

@@ -1,6 +1,6 @@
 import { countStepsToFrame, processPairs } from './boundaryPairs.js';
-import { DEPTH_PER_DIAGONAL, processBand } from './edgeBand.js';
 import { blendColors, getBlendFraction, getSquaredDistance } from './pixelColors.js';
+import { processPixels } from './processItems.js';
 
 // A ramp extends at most this many pixels beyond its boundary pair, on each side.
 const MAX_RAMP_STEPS = 3;
@@ -18,11 +18,9 @@ const FEATHER_WEIGHT = 10;
 const RAMP_WEIGHT = 60;
 
 /** Blurs the binary boundary with the 3×3 binomial kernel. */
-function featherBoundary({ width, mask }, band) {
-  const { depths } = band;
-  return processBand(band, (index) => {
+function featherBoundary({ width, mask }, { boundaryIndexes, depths }) {
+  return processPixels(boundaryIndexes, (index) => {
     const depth = depths[index];
-    if (depth > DEPTH_PER_DIAGONAL || depth < -DEPTH_PER_DIAGONAL) return;
     const x = index % width;
     let oppositeWeight = 0;
     for (let center = index - width; center <= index + width; center += width) {

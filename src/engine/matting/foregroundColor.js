@@ -5,14 +5,7 @@ import {
   MIN_VISIBLE_PIXEL,
   packColor,
 } from './pixelColors.js';
-import {
-  BACKGROUND_CHANNEL,
-  EDGE_ENERGY_CHANNEL,
-  FOREGROUND_CHANNEL,
-  MATCHED_ENERGY_CHANNEL,
-  PURITY_WEIGHTS,
-} from './rimStatistics.js';
-import { createInterpolator } from './sparseGrid.js';
+import { PURITY_WEIGHTS } from './rimStatistics.js';
 
 // The variance of the background relative to the foreground's. It limits how far unmixing
 // amplifies noise in nearly transparent pixels.
@@ -94,33 +87,14 @@ function suppressSpill(color, foreground, background) {
 }
 
 /**
- * Returns `estimateForeground(index)`: the RGB word of a partly kept pixel without its background.
- * After blur fusion (Forte and Pitié, 2021), with the grid of `statistics` as the wide blur.
+ * Returns the RGB word of a partly kept pixel without its background. After blur fusion (Forte and
+ * Pitié, 2021), with `region` as the wide blur and a 3×3 window as the narrow one.
  */
-export function createForegroundEstimator(scene, statistics) {
-  const { pixels, mask, grid } = scene;
-  const { moveToPixel, readChannel } = createInterpolator(grid, statistics);
-
-  function readMeanColor(channel, defaultColor) {
-    const total = readChannel(channel + 3);
-    if (total === 0) return defaultColor;
-    return packColor(
-      readChannel(channel) / total,
-      readChannel(channel + 1) / total,
-      readChannel(channel + 2) / total,
-    );
-  }
-
-  return function estimateForeground(index) {
-    const color = pixels[index] & 0xffffff;
-    moveToPixel(index);
-    const matchedEnergy = readChannel(MATCHED_ENERGY_CHANNEL);
-    if (matchedEnergy === 0) return color;
-    const background = readMeanColor(BACKGROUND_CHANNEL, color);
-    const regionForeground = readMeanColor(FOREGROUND_CHANNEL, color);
-    const foreground = getLocalForeground(scene, index, regionForeground);
-    const unmixed = unmixColor(color, mask[index] / 255, foreground, background);
-    const strength = matchedEnergy / readChannel(EDGE_ENERGY_CHANNEL);
-    return blendColors(color, suppressSpill(unmixed, regionForeground, background), strength);
-  };
+export function estimateForeground(scene, index, region) {
+  const color = scene.pixels[index] & 0xffffff;
+  if (region === null) return color;
+  const foreground = getLocalForeground(scene, index, region.foreground);
+  const unmixed = unmixColor(color, scene.mask[index] / 255, foreground, region.background);
+  const result = suppressSpill(unmixed, region.foreground, region.background);
+  return region.edgeMatch === 1 ? result : blendColors(color, result, region.edgeMatch);
 }

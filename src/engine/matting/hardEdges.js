@@ -1,6 +1,5 @@
-import { countStepsToFrame, processPairs } from './boundaryPairs.js';
+import { countStepsToFrame, filterPairsByCell, poolPairValues } from './boundaryPairs.js';
 import { getBlendFraction, getSquaredBlendError } from './pixelColors.js';
-import { dilateCells, poolCells } from './sparseGrid.js';
 
 // Rounding moves an anti-aliased pixel at most this far off the line between its two colors.
 const MAX_SQUARED_ROUNDING_ERROR = 3;
@@ -34,27 +33,10 @@ function isFlatPixel(scene, index, oppositeIndex) {
 /** Returns `boundary` without the stretches that separate flat colors with no blended pixels. */
 export function* excludeHardEdges(scene, boundary) {
   const { grid } = scene;
-  const pairCounts = new Uint16Array(grid.cellCount);
-  const votes = new Float64Array(grid.cellCount);
-  const boundaryCells = [];
-  let hardPairCount = 0;
-  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
-    const cell = grid.getCell(keptIndex);
-    if (pairCounts[cell]++ === 0) boundaryCells.push(cell);
+  const { sums: votes } = yield* poolPairValues(grid, boundary, (selectedIndex, keptIndex) => {
     const isHard =
       isFlatPixel(scene, keptIndex, selectedIndex) && isFlatPixel(scene, selectedIndex, keptIndex);
-    if (isHard) hardPairCount++;
-    votes[cell] += (isHard ? 1 : 0) - MIN_HARD_PAIR_SHARE;
+    return (isHard ? 1 : 0) - MIN_HARD_PAIR_SHARE;
   });
-  if (hardPairCount === 0) return boundary;
-
-  const cells = yield* dilateCells(grid, boundaryCells);
-  yield* poolCells({ grid, cells, sums: votes, decay: 0.25 });
-  const softBoundary = { selectedIndexes: [], keptIndexes: [] };
-  yield* processPairs(boundary, (selectedIndex, keptIndex) => {
-    if (votes[grid.getCell(keptIndex)] >= 0) return;
-    softBoundary.selectedIndexes.push(selectedIndex);
-    softBoundary.keptIndexes.push(keptIndex);
-  });
-  return softBoundary;
+  return yield* filterPairsByCell(grid, boundary, (cell) => votes[cell] < 0);
 }

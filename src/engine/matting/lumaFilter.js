@@ -1,5 +1,5 @@
-import { processBand } from './edgeBand.js';
 import { getLuma, MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { processPixels } from './processItems.js';
 
 // Luma noise, in squared 8-bit levels.
 const LUMA_VARIANCE = 7;
@@ -47,18 +47,18 @@ function getFilteredValue({ width, pixels, mask }, index) {
 }
 
 /**
- * Returns the mask values of the band's pixels after a 3×3 guided filter (He, Sun and Tang, 2010)
- * with luma as the guide. It removes the 2×2 blocks that JPEG's chroma leaves in alpha.
+ * Applies a 3×3 guided filter (He, Sun and Tang, 2010) to the partly kept pixels at `indexes`, with
+ * luma as the guide. It removes the 2×2 blocks that JPEG's chroma leaves in alpha.
  */
-export function* filterAlongLuma(scene, band) {
+export function* filterAlongLuma(scene, indexes) {
   const { width, height, mask } = scene;
   const lastRowStart = width * (height - 1);
-  const values = new Uint8ClampedArray(band.indexes.length);
-  const isOnFrame = (index) => index < width || index >= lastRowStart || (index + 1) % width <= 1;
-  yield* processBand(band, (index, position) => {
-    const value = mask[index];
-    const isFinal = value === 0 || value === 255 || isOnFrame(index);
-    values[position] = isFinal ? value : getFilteredValue(scene, index);
+  const values = new Uint8ClampedArray(indexes.length);
+  yield* processPixels(indexes, (index, position) => {
+    const isOnFrame = index < width || index >= lastRowStart || (index + 1) % width <= 1;
+    values[position] = isOnFrame ? mask[index] : getFilteredValue(scene, index);
   });
-  return values;
+  yield* processPixels(indexes, (index, position) => {
+    mask[index] = Math.min(values[position], scene.previousMask[index]);
+  });
 }

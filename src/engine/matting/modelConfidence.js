@@ -5,7 +5,8 @@
 import { processPairs } from './boundaryPairs.js';
 import { getLinearStep } from './linearStep.js';
 import { getSquaredDistance } from './pixelColors.js';
-import { poolCells, processCells } from './sparseGrid.js';
+import { processCells } from './processItems.js';
+import { poolCells } from './sparseGrid.js';
 
 const PAIR_CHANNEL = 0;
 const STEP_CHANNEL = 1;

@@ -1,14 +1,28 @@
 import { getPixelWords } from '../bitmap.js';
 import { createTileSet } from '../tileSet.js';
+import { limitBoundaryLength } from './boundaryBudget.js';
 import { findBoundaryPairs } from './boundaryPairs.js';
 import { applyColorModel, fitColorModel } from './colorModel.js';
-import { findEdgeBand, processBand } from './edgeBand.js';
+import { findEdgeBand } from './edgeBand.js';
 import { traceEdgeRamps } from './edgeRamps.js';
 import { excludeHardEdges } from './hardEdges.js';
+import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { filterAlongLuma } from './lumaFilter.js';
+import { processPixels } from './processItems.js';
 import { removeSeams } from './seams.js';
 import { createGrid } from './sparseGrid.js';
 import { removeSpecks } from './specks.js';
+
+/** Lowers the band's pixels to `previousMask`, and returns the indexes of the partly kept ones. */
+function* limitToPreviousMask({ mask, previousMask }, band) {
+  const partialList = createIndexList();
+  yield* processPixels(band.indexes, (index) => {
+    if (mask[index] > previousMask[index]) mask[index] = previousMask[index];
+    const value = mask[index];
+    if (value > 0 && value < 255) appendIndex(partialList, index);
+  });
+  return getIndexes(partialList);
+}
 
 /**
  * Gives the boundary of a selection soft alpha. `mask` must equal `previousMask` with the selection,
@@ -21,7 +35,8 @@ export function* refineEdges({ image, mask, previousMask, bounds }) {
   const grid = createGrid(image);
   const scene = { width, height, pixels: getPixelWords(image), mask, previousMask, grid };
 
-  const boundary = yield* excludeHardEdges(scene, yield* findBoundaryPairs(scene, bounds));
+  const fullBoundary = yield* findBoundaryPairs(scene, bounds);
+  const boundary = yield* excludeHardEdges(scene, yield* limitBoundaryLength(scene, fullBoundary));
   if (boundary.keptIndexes.length === 0) return [];
   const band = yield* findEdgeBand(scene, boundary);
 
@@ -30,11 +45,7 @@ export function* refineEdges({ image, mask, previousMask, bounds }) {
   const cellModels = yield* fitColorModel(scene, boundary, band);
   yield* traceEdgeRamps(scene, boundary, band);
   yield* applyColorModel(scene, band, cellModels);
-  const values = yield* filterAlongLuma(scene, band);
-  yield* processBand(band, (index, position) => {
-    const limit = previousMask[index];
-    mask[index] = values[position] < limit ? values[position] : limit;
-  });
+  yield* filterAlongLuma(scene, yield* limitToPreviousMask(scene, band));
 
   const changedTiles = createTileSet(image);
   changedTiles.addRects(band.cells.map(grid.getCellRect));

@@ -1,14 +1,16 @@
+import { createGridLookup } from './gridInterpolation.js';
 import { getLinearStep } from './linearStep.js';
-import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
-import { getSampleShift, processCells, SAMPLE_STRIDE } from './sparseGrid.js';
+import { MIN_VISIBLE_PIXEL, packColor } from './pixelColors.js';
+import { processCells } from './processItems.js';
+import { dilateCells, getSampleShift, SAMPLE_STRIDE } from './sparseGrid.js';
 
 // Each side has four channels: the weighted sums of red, green and blue, then the total weight.
-export const FOREGROUND_CHANNEL = 0;
-export const BACKGROUND_CHANNEL = 4;
+const FOREGROUND_CHANNEL = 0;
+const BACKGROUND_CHANNEL = 4;
 /** The sum of squared mask differences. */
-export const EDGE_ENERGY_CHANNEL = 8;
+const EDGE_ENERGY_CHANNEL = 8;
 /** The part of the edge energy that follows an edge of the photo. */
-export const MATCHED_ENERGY_CHANNEL = 9;
+const MATCHED_ENERGY_CHANNEL = 9;
 const CHANNEL_COUNT = 10;
 
 /** Differences are taken between a sample and the pixels this far to its right and below it. */
@@ -105,14 +107,37 @@ function measureEdgeEnergy({ width, height, pixels, mask }, { left, top, right, 
   return [edgeEnergy, edgeEnergy * match];
 }
 
-/** Returns the channels above for the whole grid, filled in for `cells`. */
-export function* measureRimStatistics(scene, cells) {
+function readMeanColor(channels, first) {
+  const total = channels[first + 3];
+  return packColor(
+    channels[first] / total,
+    channels[first + 1] / total,
+    channels[first + 2] / total,
+  );
+}
+
+function readRegion(channels) {
+  const hasBothSides = channels[FOREGROUND_CHANNEL + 3] > 0 && channels[BACKGROUND_CHANNEL + 3] > 0;
+  if (!hasBothSides || channels[MATCHED_ENERGY_CHANNEL] === 0) return null;
+  return {
+    foreground: readMeanColor(channels, FOREGROUND_CHANNEL),
+    background: readMeanColor(channels, BACKGROUND_CHANNEL),
+    edgeMatch: channels[MATCHED_ENERGY_CHANNEL] / channels[EDGE_ENERGY_CHANNEL],
+  };
+}
+
+/**
+ * Returns `getRegion(pixelIndex)` for the pixels of `rimCells`. A region has mean `foreground` and
+ * `background` RGB words and `edgeMatch`, the degree to which its mask follows an edge of the
+ * photo. It is null where the mask follows none.
+ */
+export function* measureRimStatistics(scene, rimCells) {
   const { grid } = scene;
   const statistics = new Float64Array(grid.cellCount * CHANNEL_COUNT);
-  yield* processCells(cells, (cell) => {
+  yield* processCells(yield* dilateCells(grid, rimCells), (cell) => {
     const rect = grid.getCellRect(cell);
     statistics.set(sumSideColors(scene, rect), cell * CHANNEL_COUNT + FOREGROUND_CHANNEL);
     statistics.set(measureEdgeEnergy(scene, rect), cell * CHANNEL_COUNT + EDGE_ENERGY_CHANNEL);
   });
-  return statistics;
+  return createGridLookup(grid, statistics, readRegion);
 }

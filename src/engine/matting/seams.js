@@ -1,6 +1,7 @@
 import { countStepsToFrame, processPairs } from './boundaryPairs.js';
-import { eraseBandPixel, processBand } from './edgeBand.js';
+import { eraseBandPixel } from './edgeBand.js';
 import { getSquaredBlendError, getSquaredDistance, MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { processPixels } from './processItems.js';
 
 // The full width of an earlier step's band.
 const MAX_SEAM_WIDTH = 16;
@@ -47,7 +48,7 @@ export function* removeSeams(scene, boundary, band) {
     const step = keptIndex - selectedIndex;
     for (let count = 0; count < seamWidth; count++) indexes.push(keptIndex + count * step);
   });
-  yield* processBand({ indexes }, (index) => {
+  yield* processPixels(indexes, (index) => {
     if (band.depths[index] > 0) eraseBandPixel(scene, band, index);
   });
 }

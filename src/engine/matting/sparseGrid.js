@@ -2,21 +2,19 @@
 // in typed arrays with a fixed number of channels per cell.
 
 import { getFullRect, intersectRects } from '../rect.js';
-import { processInSlices } from '../segmentation/slices.js';
+import { processCells } from './processItems.js';
 
 export const CELL_SIZE = 24;
 
 /** A cell is sampled at this interval along each row, starting at getSampleShift. */
-export const SAMPLE_STRIDE = 8;
+export const SAMPLE_STRIDE = 12;
 
 // Cells outside the image on each side, so that dilation and pooling need no range checks.
 const PADDING = 3;
 
-const CELLS_PER_SLICE = 150;
-
 /** Staggers the samples of consecutive rows, so that they hit thin lines of any direction. */
 export function getSampleShift(y) {
-  return (3 * y) % SAMPLE_STRIDE;
+  return (5 * y) % SAMPLE_STRIDE;
 }
 
 export function createGrid({ width, height }) {
@@ -25,13 +23,15 @@ export function createGrid({ width, height }) {
   const firstCell = PADDING * columnCount + PADDING;
   return {
     width,
+    height,
     columnCount,
     cellCount: columnCount * rowCount,
     firstCell,
-    getCell: (pixelIndex) =>
-      firstCell +
-      ((pixelIndex / width / CELL_SIZE) | 0) * columnCount +
-      (((pixelIndex % width) / CELL_SIZE) | 0),
+    getCell(pixelIndex) {
+      const y = (pixelIndex / width) | 0;
+      const x = pixelIndex - y * width;
+      return firstCell + ((y / CELL_SIZE) | 0) * columnCount + ((x / CELL_SIZE) | 0);
+    },
     /** The rect is empty for a cell outside the image. */
     getCellRect(cell) {
       const left = ((cell % columnCount) - PADDING) * CELL_SIZE;
@@ -40,13 +40,6 @@ export function createGrid({ width, height }) {
       return intersectRects(cellRect, getFullRect({ width, height }));
     },
   };
-}
-
-/** Calls `processCell(cell)` for each of `cells` and yields between slices. */
-export function processCells(cells, processCell) {
-  return processInSlices(cells.length, CELLS_PER_SLICE, (start, end) => {
-    for (let position = start; position < end; position++) processCell(cells[position]);
-  });
 }
 
 /** Returns `cells` and their eight neighbors, each once. */
@@ -82,35 +75,4 @@ export function* poolCells({ grid, cells, sums, decay }) {
   const rowSums = new Float64Array(sums.length);
   yield* poolAlongAxis(sums, rowSums, channelCount);
   yield* poolAlongAxis(rowSums, sums, channelCount * grid.columnCount);
-}
-
-/**
- * Interpolates `values` bilinearly between cell centers. After `moveToPixel(pixelIndex)`,
- * `readChannel(channel)` returns the value at that pixel.
- */
-export function createInterpolator({ width, columnCount, cellCount, firstCell }, values) {
-  const channelCount = values.length / cellCount;
-  const rowStride = columnCount * channelCount;
-  let bottomRight = 0;
-  let xFraction = 0;
-  let yFraction = 0;
-
-  function moveToPixel(pixelIndex) {
-    const x = pixelIndex % width;
-    const column = (x + 0.5) / CELL_SIZE + 0.5;
-    const row = ((pixelIndex - x) / width + 0.5) / CELL_SIZE + 0.5;
-    bottomRight = (firstCell + (row | 0) * columnCount + (column | 0)) * channelCount;
-    xFraction = column - (column | 0);
-    yFraction = row - (row | 0);
-  }
-
-  function readChannel(channel) {
-    const lower = bottomRight + channel;
-    const upper = lower - rowStride;
-    const top = values[upper - channelCount] * (1 - xFraction) + values[upper] * xFraction;
-    const bottom = values[lower - channelCount] * (1 - xFraction) + values[lower] * xFraction;
-    return top * (1 - yFraction) + bottom * yFraction;
-  }
-
-  return { moveToPixel, readChannel };
 }
