@@ -2,14 +2,13 @@ import { clamp } from '../../utils/clamp.js';
 import { BYTES_PER_PIXEL } from '../bitmap.js';
 import { getLassoBounds } from '../lasso.js';
 import { expandRect, getFullRect, intersectRects } from '../rect.js';
-import { createCellGrid, ERASED, MARKED, UNKNOWN, VOID } from './cellGrid.js';
+import { createCellGrid, getMaskKind, MARKED, MIN_KEPT_ALPHA, VOID } from './cellGrid.js';
 
 const TARGET_CELL_COUNT = 45000;
 // Width of the background sampled around the lasso's bounds, as a fraction of their mean side.
 const CONTEXT_FRACTION = 0.08;
 // A lasso this near the frame, as a fraction of the photo's short side, counts as leaving the photo.
 const FRAME_SNAP_FRACTION = 0.015;
-const MIN_KEPT_ALPHA = 128;
 
 /** Creates the cell grid for Auto, in the coordinates of `image`. Outside the lasso is MARKED. */
 export function* createAutoGrid({ image, mask, source, cropPath }) {
@@ -41,7 +40,7 @@ function createClassifier({ image, mask, source, bounds }) {
       const sourceAlpha = source.data[(y * source.width + x) * BYTES_PER_PIXEL + 3];
       return sourceAlpha < MIN_KEPT_ALPHA ? VOID : MARKED;
     }
-    return mask[index] < MIN_KEPT_ALPHA ? ERASED : UNKNOWN;
+    return getMaskKind(mask[index]);
   }
 
   return function getKind(x, y) {

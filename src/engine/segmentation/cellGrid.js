@@ -15,7 +15,13 @@ export const MARKED = 2;
 /** Background that an earlier step erased. It may touch the subject. */
 export const ERASED = 3;
 
+export const MIN_KEPT_ALPHA = 128;
+
 const CELLS_PER_SLICE = 6000;
+
+export function getMaskKind(maskValue) {
+  return maskValue < MIN_KEPT_ALPHA ? ERASED : UNKNOWN;
+}
 
 /** Downscales `rect` of `bitmap`. `getKind(x, y)` classifies an opaque cell by its center pixel. */
 export function* createCellGrid({ bitmap, rect, cellSize, getKind }) {

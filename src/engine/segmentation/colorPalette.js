@@ -1,7 +1,6 @@
 import { CHANNEL_COUNT, getSquaredColorDistance } from './colorSampling.js';
 import { processInSlices } from './slices.js';
 
-export const PALETTE_SIZE = 48;
 export const ENTRIES_PER_REGION = 3;
 
 // Squared color distance below which two palette entries count as equally near.
@@ -9,16 +8,16 @@ const MIN_SQUARED_DISTANCE = 16;
 const REGIONS_PER_SLICE = 800;
 
 /**
- * Quantizes the region colors by repeatedly splitting the cluster of largest variance (Orchard and
- * Bouman, "Color Quantization of Images", 1991). Returns, for each region, its ENTRIES_PER_REGION
- * nearest palette `entries` and their `weights`, which sum to 1.
+ * Quantizes the region colors to at most `size` entries by splitting the cluster of largest
+ * variance (Orchard and Bouman, "Color Quantization of Images", 1991). Returns each region's
+ * ENTRIES_PER_REGION nearest palette `entries` and their `weights`, which sum to 1.
  */
-export function* assignPaletteEntries({ count, colors }) {
-  const palette = createPalette(colors, count);
+export function* assignPaletteEntries({ count, colors }, size) {
+  const palette = createPalette(colors, count, size);
   yield;
   const entries = new Int32Array(count * ENTRIES_PER_REGION);
   const weights = new Float32Array(count * ENTRIES_PER_REGION);
-  const assignment = { entries, weights };
+  const assignment = { size, entries, weights };
   yield* processInSlices(count, REGIONS_PER_SLICE, (start, end) => {
     for (let region = start; region < end; region++) {
       assignRegion(assignment, palette, colors, region);
@@ -27,10 +26,10 @@ export function* assignPaletteEntries({ count, colors }) {
   return assignment;
 }
 
-function createPalette(colors, count) {
+function createPalette(colors, count, size) {
   const allRegions = Array.from({ length: count }, (_, region) => region);
   const clusters = [createCluster(colors, allRegions)];
-  while (clusters.length < PALETTE_SIZE && clusters[0].scatter > 1) {
+  while (clusters.length < size && clusters[0].scatter > 1) {
     clusters.push(...splitCluster(colors, clusters.shift()));
     clusters.sort(
       (first, second) => second.scatter - first.scatter || first.members[0] - second.members[0],

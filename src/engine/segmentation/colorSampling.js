@@ -3,8 +3,10 @@
 export const CHANNEL_COUNT = 3;
 
 // Shading changes luma within one object, so chroma differences get a larger weight.
-const RED_GREEN_WEIGHT = 1.6;
-const BLUE_YELLOW_WEIGHT = 1.3;
+const RED_GREEN_WEIGHT = 2;
+const BLUE_YELLOW_WEIGHT = 1.6;
+// Colors are divided by their luma plus this offset, which separates dark colors (Weber's law).
+const LUMA_OFFSET = 300;
 
 const MAX_SAMPLES_PER_SIDE = 3;
 
@@ -14,7 +16,7 @@ const MAX_SAMPLES_PER_SIDE = 3;
  */
 export function createCellSampler({ width, height, data }, cellSize, colors) {
   // Little-endian RGBA: a pixel is negative if its alpha is at least 128.
-  const pixels = new Int32Array(data.buffer);
+  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
   const stride = Math.ceil(cellSize / MAX_SAMPLES_PER_SIDE);
   const inset = ((cellSize - 1) % stride) >> 1;
 
@@ -38,10 +40,12 @@ export function createCellSampler({ width, height, data }, cellSize, colors) {
     const red = (redBlueSum & 0xffff) / sampleCount;
     const green = (greenSum >> 8) / sampleCount;
     const blue = (redBlueSum >> 16) / sampleCount;
+    const luma = 0.3 * red + 0.55 * green + 0.15 * blue;
+    const gain = (LUMA_OFFSET + 128) / (LUMA_OFFSET + luma);
     const colorOffset = index * CHANNEL_COUNT;
-    colors[colorOffset] = 0.3 * red + 0.55 * green + 0.15 * blue;
-    colors[colorOffset + 1] = RED_GREEN_WEIGHT * (red - green);
-    colors[colorOffset + 2] = BLUE_YELLOW_WEIGHT * (blue - (red + green) / 2);
+    colors[colorOffset] = gain * luma;
+    colors[colorOffset + 1] = gain * RED_GREEN_WEIGHT * (red - green);
+    colors[colorOffset + 2] = gain * BLUE_YELLOW_WEIGHT * (blue - (red + green) / 2);
     return true;
   };
 }

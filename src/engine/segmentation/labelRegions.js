@@ -1,31 +1,90 @@
-import { UNKNOWN } from './cellGrid.js';
-import { assignPaletteEntries, ENTRIES_PER_REGION, PALETTE_SIZE } from './colorPalette.js';
+import { diffuseValues } from './diffusion.js';
+import { removeIslands } from './islands.js';
 import { findMinCut } from './minCut.js';
+import { getSigmoid, tabulateValues } from './numeric.js';
+import { analyzeScene, computeSharedCues, getInitialProbabilities } from './regionCues.js';
+import { NO_REGION } from './regions.js';
 
-const ITERATION_COUNT = 4;
+const STAGE_COUNT = 3;
+const KNOWN_BACKGROUND_SCORE = -5;
+const SCORE_FIDELITY = 0.04;
+// Restores the confidence that diffusion takes from the scores.
+const SCORE_GAIN = 1.3;
 
-/** Returns 1 for each subject cell, by GrabCut (Rother, Kolmogorov and Blake, 2004) on regions. */
-export function* labelRegions(regions) {
-  const { kinds, areas, graph, borderLengths, borderContrasts, meanContrast } = regions;
-  const { entries } = yield* assignPaletteEntries(regions);
-  const capacities = Int32Array.from(
-    borderLengths,
-    (length, edge) => (100 * length * meanContrast) / (meanContrast + 2 * borderContrasts[edge]),
-  );
-  let labels = kinds.map((kind) => kind === UNKNOWN);
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const histograms = [0, 1].map(() => new Float32Array(PALETTE_SIZE).fill(1));
-    const totals = [1, 1];
-    labels.forEach((label, region) => {
-      histograms[label][entries[region * ENTRIES_PER_REGION]] += areas[region];
-      totals[label] += areas[region];
-    });
-    const terminals = Int32Array.from(areas, (area, region) => {
-      const entry = entries[region * ENTRIES_PER_REGION];
-      const ratio = (histograms[1][entry] * totals[0]) / (histograms[0][entry] * totals[1]);
-      return kinds[region] === UNKNOWN ? 10 * area * Math.fround(Math.log(ratio)) : -1e8;
-    });
-    labels = yield* findMinCut(graph, terminals, capacities);
+// Integer capacity of one cell with a score of 1.
+const CAPACITY_SCALE = 16;
+const KNOWN_BACKGROUND_CAPACITY = -1e8;
+
+/**
+ * Returns 1 for each subject cell and 0 for the others, or null if there is no subject.
+ *
+ * Each stage scores the regions by a weighted sum of cues, some of which depend on the previous
+ * stage's result (Tu, "Auto-context and Its Application to High-level Vision Tasks", 2008), and so
+ * refits the colors as GrabCut does (Rother, Kolmogorov and Blake, 2004). A graph cut then decides.
+ *
+ * `prior` describes the gesture: its `model` from models.js, `getDepthRatios(probabilities)`, whose
+ * argument is null at first, and `getCues(probabilities, depthRatios)` for cues of its own.
+ */
+export function* labelRegions(regions, prior) {
+  const { model } = prior;
+  const scene = yield* analyzeScene(regions, model.paletteSize);
+  if (!scene.isKnown.includes(1)) return null;
+  let depthRatios = prior.getDepthRatios(null);
+  let probabilities = getInitialProbabilities(scene, depthRatios);
+  let scores = null;
+  for (let stage = 0; stage < STAGE_COUNT; stage++) {
+    if (scores) {
+      probabilities = getProbabilities(scene, scores);
+      depthRatios = prior.getDepthRatios(probabilities);
+      yield;
+    }
+    const sharedCues = yield* computeSharedCues(scene, probabilities, depthRatios);
+    const cues = { ...sharedCues, ...prior.getCues(probabilities, depthRatios) };
+    scores = scoreRegions(scene, cues, model.cueWeights, stage);
+    yield;
   }
-  return Uint8Array.from(regions.cellRegions, (region) => labels[region]);
+  const labels = yield* cutRegions(scene, scores, model);
+  removeIslands(scene, labels, model.minIslandFraction);
+  yield;
+  return labels.includes(1) ? getCellLabels(regions, labels) : null;
+}
+
+/** Returns each region's log odds of being subject. */
+function scoreRegions({ isKnown, regions: { count } }, cues, cueWeights, stage) {
+  const scores = tabulateValues(count, (region) => isKnown[region] * KNOWN_BACKGROUND_SCORE);
+  for (const [cueName, stageWeights] of Object.entries(cueWeights)) {
+    const getCue = cues[cueName];
+    const weight = stageWeights[stage];
+    for (let region = 0; region < count; region++) {
+      if (!isKnown[region]) scores[region] += weight * getCue(region);
+    }
+  }
+  return scores;
+}
+
+function getProbabilities(scene, scores) {
+  const smoothScores = diffuseValues(scene, scores, SCORE_FIDELITY);
+  return tabulateValues(scores.length, (region) =>
+    scene.isKnown[region] ? 0 : getSigmoid(SCORE_GAIN * smoothScores[region]),
+  );
+}
+
+function cutRegions({ regions, isKnown, affinities }, scores, { smoothness, subjectBias }) {
+  const { count, graph, areas, unknownArea } = regions;
+  const getTerminalCapacity = (region) =>
+    isKnown[region]
+      ? KNOWN_BACKGROUND_CAPACITY
+      : CAPACITY_SCALE * areas[region] * (scores[region] + subjectBias);
+  // Scaling by the side length makes the balance of area and perimeter independent of resolution.
+  const edgeScale = CAPACITY_SCALE * smoothness * Math.sqrt(unknownArea);
+  return findMinCut(
+    graph,
+    tabulateValues(count, getTerminalCapacity, Int32Array),
+    tabulateValues(graph.edgeCount, (edge) => edgeScale * affinities[edge], Int32Array),
+  );
+}
+
+function getCellLabels({ cellRegions }, labels) {
+  const getLabel = (cell) => (cellRegions[cell] === NO_REGION ? 0 : labels[cellRegions[cell]]);
+  return tabulateValues(cellRegions.length, getLabel, Uint8Array);
 }

@@ -13,14 +13,15 @@ export const NO_REGION = -1;
  * - per region: `kinds`, `areas`, mean `colors`, `centersX`, `centersY`, `textures` (mean contrast
  *   between its own cells) and `depths` (mean distance to the MARKED cells)
  * - per edge of the adjacency `graph`: `borderLengths` and mean `borderContrasts`
- * - `count`, `meanContrast` and `unknownArea`
+ * - `count`, `gridSize`, `meanContrast` and `unknownArea`
  */
 export function* createRegions(grid, targetArea) {
   const { sets, linkContrasts, meanContrast } = yield* findSuperpixels(grid, targetArea);
   const numbering = yield* numberRegions(grid, sets);
   const interiors = yield* measureInteriors(grid, numbering);
   const borders = yield* measureBorders(grid, numbering, linkContrasts);
-  return { ...numbering, ...interiors, ...borders, meanContrast };
+  const gridSize = { width: grid.width, height: grid.height };
+  return { ...numbering, ...interiors, ...borders, meanContrast, gridSize };
 }
 
 function* numberRegions(grid, sets) {

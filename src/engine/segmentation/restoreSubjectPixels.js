@@ -1,25 +1,41 @@
+import { createRunFinder } from '../maskWords.js';
+import { isSelectionFlat } from './flatSelection.js';
 import { labelRegions } from './labelRegions.js';
 import { refineBoundary } from './refineBoundary.js';
 import { createRegions } from './regions.js';
 import { processInSlices } from './slices.js';
 import { createStrokeGrid } from './strokeGrid.js';
+import { SURE_CORE_RATIO, tracePathRegion, visitRegionSpans } from './strokePath.js';
+import { createStrokePrior } from './strokePrior.js';
 
-const REGION_AREA = 16;
-const ROWS_PER_SLICE = 64;
+const REGION_AREA = 12;
+const ROWS_PER_SLICE = 256;
 
 /** Copies `previousMask` to `mask` on the pixels of a Magic Brush selection that are subject. */
 export function* restoreSubjectPixels({ image, mask, previousMask, bounds, points, radius }) {
+  if (yield* isSelectionFlat({ image, mask, previousMask, bounds, points })) return;
   const grid = yield* createStrokeGrid({ image, previousMask, points, radius });
   const regions = yield* createRegions(grid, REGION_AREA);
-  const labelMap = yield* refineBoundary(image, grid, yield* labelRegions(regions));
-  yield* processInSlices(bounds.bottom - bounds.top, ROWS_PER_SLICE, (start, end) => {
-    for (let y = bounds.top + start; y < bounds.top + end; y++) {
-      for (
-        let index = y * image.width + bounds.left;
-        index < y * image.width + bounds.right;
-        index++
-      ) {
-        if (labelMap[index]) mask[index] = previousMask[index];
+  if (regions.unknownArea === 0) return;
+  const prior = yield* createStrokePrior({ grid, regions, radius });
+  const cellLabels = yield* labelRegions(regions, prior);
+  if (!cellLabels) return;
+  const labelMap = yield* refineBoundary(image, grid, cellLabels);
+  const sureCore = yield* tracePathRegion(points, SURE_CORE_RATIO * radius, image);
+  visitRegionSpans(sureCore, image.width, (start, end) => labelMap.fill(0, start, end));
+  yield* restoreLabeledPixels({ image, mask, previousMask, bounds }, labelMap);
+}
+
+function restoreLabeledPixels({ image, mask, previousMask, bounds }, labelMap) {
+  const findRunEnd = createRunFinder(labelMap);
+  return processInSlices(bounds.bottom - bounds.top, ROWS_PER_SLICE, (startRow, endRow) => {
+    for (let y = bounds.top + startRow; y < bounds.top + endRow; y++) {
+      const rowEnd = y * image.width + bounds.right;
+      let runStart = y * image.width + bounds.left;
+      while (runStart < rowEnd) {
+        const runEnd = findRunEnd(runStart, rowEnd);
+        if (labelMap[runStart]) mask.set(previousMask.subarray(runStart, runEnd), runStart);
+        runStart = runEnd;
       }
     }
   });

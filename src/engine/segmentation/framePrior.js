@@ -1,5 +1,7 @@
 import { MARKED, UNKNOWN } from './cellGrid.js';
-import { createDisjointSets, findRoot, mergeRoots } from './disjointSets.js';
+import { FRAME_MODEL } from './models.js';
+import { tabulateValues } from './numeric.js';
+import { findComponents } from './regionComponents.js';
 import { NO_REGION } from './regions.js';
 
 // Regions whose border contrast is below this multiple of the mean form one smooth surface.
@@ -9,6 +11,25 @@ const MIN_BOUNDARY_CONNECTIVITY = 2.3;
 const MIN_BACKDROP_FRAME_FRACTION = 0.1;
 // Fraction of the top and side edges that backdrops cover in a photo with a plain background.
 const PLAIN_FRAME_FRACTION = 0.65;
+// Expected distance from the frame to the subject, as a fraction of the photo's short side.
+const MARGIN_PER_PHOTO_SIDE = 0.1;
+
+/** Describes where the subject of an uncropped photo is likely to be. See `labelRegions`. */
+export function createFramePrior(regions) {
+  const { width, height } = regions.gridSize;
+  const margin = MARGIN_PER_PHOTO_SIDE * Math.min(width, height);
+  const depthRatios = getFrameDistances(regions).map((distance) => distance / margin);
+  return { model: FRAME_MODEL, getDepthRatios: () => depthRatios, getCues: () => ({}) };
+}
+
+/** Returns the distance, in cells, from each region's center to the edge of the grid. */
+export function getFrameDistances({ count, centersX, centersY, gridSize }) {
+  return tabulateValues(count, (region) => {
+    const x = centersX[region];
+    const y = centersY[region];
+    return Math.min(x, y, gridSize.width - 1 - x, gridSize.height - 1 - y) - 0.5;
+  });
+}
 
 /**
  * Sets the kind of the regions along the frame that are background to MARKED. A subject may touch
@@ -16,8 +37,8 @@ const PLAIN_FRAME_FRACTION = 0.65;
  * Wei and Sun, "Saliency Optimization from Robust Background Detection", 2014). In a cluttered
  * photo, the whole top and side edges count too.
  */
-export function markFrameBackground(grid, regions) {
-  const { upperFrame, bottomFrame } = listFrameRegions(grid, regions);
+export function markFrameBackground(regions) {
+  const { upperFrame, bottomFrame } = listFrameRegions(regions);
   const frame = [...upperFrame, ...bottomFrame];
   const isBackdrop = createBackdropTest(regions, frame);
   const isPlain = upperFrame.filter(isBackdrop).length >= PLAIN_FRAME_FRACTION * upperFrame.length;
@@ -27,7 +48,8 @@ export function markFrameBackground(grid, regions) {
 }
 
 /** Lists the region of each cell on the top and side edges, and on the bottom edge. */
-function listFrameRegions({ width, height }, { cellRegions }) {
+function listFrameRegions({ gridSize, cellRegions }) {
+  const { width, height } = gridSize;
   const listRegions = (firstCell, stride, length) =>
     Array.from({ length }, (_, index) => cellRegions[firstCell + index * stride]).filter(
       (region) => region !== NO_REGION,
@@ -42,24 +64,18 @@ function listFrameRegions({ width, height }, { cellRegions }) {
   };
 }
 
-function createBackdropTest({ count, areas, graph, borderContrasts, meanContrast }, frame) {
-  const surfaces = createDisjointSets(count);
-  for (let edge = 0; edge < graph.edgeCount; edge++) {
-    if (borderContrasts[edge] >= SMOOTH_CONTRAST_FACTOR * meanContrast) continue;
-    const firstRoot = findRoot(surfaces, graph.arcHeads[2 * edge]);
-    mergeRoots(surfaces, firstRoot, findRoot(surfaces, graph.arcHeads[2 * edge + 1]));
-  }
-  const surfaceAreas = new Float32Array(count);
+function createBackdropTest(regions, frame) {
+  const { count, borderContrasts, meanContrast } = regions;
+  const isSmooth = (edge) => borderContrasts[edge] < SMOOTH_CONTRAST_FACTOR * meanContrast;
+  const { roots, componentAreas } = findComponents(regions, isSmooth);
   const frameLengths = new Int32Array(count);
-  for (let region = 0; region < count; region++)
-    surfaceAreas[findRoot(surfaces, region)] += areas[region];
-  for (const region of frame) frameLengths[findRoot(surfaces, region)]++;
+  for (const region of frame) frameLengths[roots[region]]++;
 
   return function isBackdrop(region) {
-    const surface = findRoot(surfaces, region);
+    const surface = roots[region];
     return (
       frameLengths[surface] >= MIN_BACKDROP_FRAME_FRACTION * frame.length &&
-      frameLengths[surface] >= MIN_BOUNDARY_CONNECTIVITY * Math.sqrt(surfaceAreas[surface])
+      frameLengths[surface] >= MIN_BOUNDARY_CONNECTIVITY * Math.sqrt(componentAreas[surface])
     );
   };
 }

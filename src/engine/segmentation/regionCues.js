@@ -1,0 +1,134 @@
+import { clamp } from '../../utils/clamp.js';
+import { UNKNOWN } from './cellGrid.js';
+import {
+  compareColorLikelihoods,
+  createGlobalLayout,
+  createLocalLayout,
+} from './colorLikelihood.js';
+import { assignPaletteEntries } from './colorPalette.js';
+import { diffuseValues } from './diffusion.js';
+import { computeGeodesicDistances } from './geodesicDistances.js';
+import { getSigmoid, saturateValue, tabulateValues } from './numeric.js';
+import { GEODESIC_SCALE, weighBorders } from './regionBorders.js';
+
+// Local color histograms per side of the unknown area.
+const LOCAL_HISTOGRAM_DENSITY = 4;
+const ISOLATION_MIDPOINT = 0.75 * GEODESIC_SCALE;
+const COLOR_FIDELITY = 0.01;
+const NEIGHBORHOOD_FIDELITY = 0.001;
+const SURE_SUBJECT_PROBABILITY = 0.85;
+// In clutter, the initial probability of a deep region that no edge isolates from the background.
+const UNISOLATED_PROBABILITY = 0.6;
+
+/** Computes what does not depend on the labels. The result is the `scene` of the functions below. */
+export function* analyzeScene(regions, paletteSize) {
+  const { count, kinds, graph, unknownArea } = regions;
+  const palette = yield* assignPaletteEntries(regions, paletteSize);
+  const borders = weighBorders(regions);
+  yield;
+  const isKnown = tabulateValues(count, (region) => kinds[region] !== UNKNOWN, Uint8Array);
+  const backgroundDistances = computeGeodesicDistances(graph, borders.geodesicLengths, isKnown);
+  const isolations = tabulateValues(count, (region) =>
+    saturateValue(backgroundDistances[region], ISOLATION_MIDPOINT),
+  );
+  const globalLayout = createGlobalLayout(regions);
+  const localLayout = createLocalLayout(
+    regions,
+    Math.max(2, Math.sqrt(unknownArea) / LOCAL_HISTOGRAM_DENSITY),
+  );
+  yield;
+  return {
+    regions,
+    palette,
+    ...borders,
+    isKnown,
+    backgroundDistances,
+    isolations,
+    globalLayout,
+    localLayout,
+  };
+}
+
+/** Guesses that the subject is what lies deep and behind an edge. */
+export function getInitialProbabilities({ isKnown, isolations, plainness }, depthRatios) {
+  const floor = UNISOLATED_PROBABILITY * (1 - plainness);
+  return tabulateValues(isKnown.length, (region) =>
+    isKnown[region]
+      ? 0
+      : Math.min(1, depthRatios[region]) * (floor + (1 - floor) * isolations[region]),
+  );
+}
+
+/**
+ * Returns the cues that all gestures share, each as a function of the region index. A depth ratio
+ * is a region's distance from the gesture divided by the expected distance of the subject.
+ */
+export function* computeSharedCues(scene, probabilities, depthRatios) {
+  const { regions, isolations, plainness } = scene;
+  const { count, textures, meanContrast } = regions;
+  const colorCues = yield* computeColorCues(scene, probabilities);
+  const neighborCues = yield* computeNeighborCues(scene, probabilities);
+  // Three ramps approximate any monotonic function of the depth ratio.
+  const middleDepths = tabulateValues(count, (region) => clamp(depthRatios[region] - 0.6, 0, 1));
+  const greatDepths = tabulateValues(count, (region) => clamp(depthRatios[region] / 1.5 - 1, 0, 1));
+  return {
+    ...colorCues,
+    ...neighborCues,
+    bias: () => 1,
+    plainness: () => plainness,
+    isolation: (region) => isolations[region],
+    isolationIfPlain: (region) => isolations[region] * plainness,
+    textureIfCluttered: (region) =>
+      saturateValue(textures[region], meanContrast / 2) * (1 - plainness),
+    shallowDepth: (region) => Math.max(0, 0.8 - depthRatios[region]),
+    middleDepth: (region) => middleDepths[region],
+    greatDepth: (region) => greatDepths[region],
+    depthIfPlain: (region) => (middleDepths[region] + greatDepths[region]) * plainness,
+    smoothColorIfDeep: (region) =>
+      colorCues.smoothColor(region) * (middleDepths[region] + greatDepths[region]),
+  };
+}
+
+function* computeColorCues(scene, probabilities) {
+  const { regions, palette, isKnown } = scene;
+  const compareColors = (layout) =>
+    compareColorLikelihoods({ regions, palette, layout, probabilities });
+  const { logRatios: globalRatios, separation } = compareColors(scene.globalLayout);
+  yield;
+  const { logRatios: localRatios } = compareColors(scene.localLayout);
+  yield;
+  const colorProbabilities = tabulateValues(regions.count, (region) =>
+    isKnown[region] ? 0 : getSigmoid(globalRatios[region] + localRatios[region]),
+  );
+  const smoothProbabilities = diffuseValues(scene, colorProbabilities, COLOR_FIDELITY);
+  yield;
+  return {
+    separation: () => separation,
+    globalColor: (region) => globalRatios[region],
+    globalColorIfSeparated: (region) => globalRatios[region] * separation,
+    localColor: (region) => localRatios[region],
+    smoothColor: (region) => smoothProbabilities[region],
+  };
+}
+
+function* computeNeighborCues(scene, probabilities) {
+  const { regions, geodesicLengths, backgroundDistances } = scene;
+  const neighborhoods = diffuseValues(scene, probabilities, NEIGHBORHOOD_FIDELITY);
+  yield;
+  const isSureSubject = tabulateValues(
+    regions.count,
+    (region) => probabilities[region] > SURE_SUBJECT_PROBABILITY,
+    Uint8Array,
+  );
+  const subjectDistances = computeGeodesicDistances(regions.graph, geodesicLengths, isSureSubject);
+  yield;
+  return {
+    previousProbability: (region) => probabilities[region],
+    neighborhoodProbability: (region) => neighborhoods[region],
+    // After Bai and Sapiro, "A Geodesic Framework for Fast Interactive Image and Video
+    // Segmentation and Matting", 2007.
+    geodesicBalance: (region) =>
+      (backgroundDistances[region] - subjectDistances[region]) /
+      (backgroundDistances[region] + subjectDistances[region] + GEODESIC_SCALE / 2),
+  };
+}
