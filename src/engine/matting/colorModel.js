@@ -22,15 +22,21 @@ const LIMIT_CHANGE = 0.25;
 const CHANGE_PER_DEPTH = 0.03;
 
 /**
- * Returns the per-cell models that recover hair and fur. Alpha is locally a linear function of color
- * (Levin, Lischinski and Weiss, 2008), so it can be fitted on a coarse grid and interpolated.
+ * Returns `getModel(index)`: the color model that recovers hair and fur at a pixel, or null. Alpha
+ * is locally a linear function of color (Levin, Lischinski and Weiss, 2008), so it can be fitted on
+ * a coarse grid and interpolated.
  */
 export function* fitColorModel(scene, boundary, band) {
-  const cells = yield* dilateCells(scene.grid, band.cells);
+  const { grid } = scene;
+  const softCells = band.cells.filter((cell) => !band.isSharpCell(cell));
+  const cells = yield* dilateCells(grid, softCells);
   const { getForeground, getBackground } = yield* measureSideColors(scene, band, cells);
   const getShape = yield* measureBoundaryShape(scene, { boundary, band, cells });
-  const models = new Float32Array(scene.grid.cellCount * CHANNEL_COUNT);
+  const models = new Float32Array(grid.cellCount * CHANNEL_COUNT);
+  const isNearModel = new Uint8Array(grid.cellCount);
   yield* processCells(cells, (cell) => {
+    isNearModel[cell] = 1;
+    if (band.isSharpCell(cell)) return;
     const foreground = getForeground(cell);
     const background = getBackground(cell);
     const shape = getShape(cell);
@@ -41,7 +47,8 @@ export function* fitColorModel(scene, boundary, band) {
     const bias = discriminant.bias * (kept + selected);
     models.set([red, green, blue, bias, kept, selected], cell * CHANNEL_COUNT);
   });
-  return models;
+  const getModel = createGridLookup(grid, models, readModel);
+  return (index) => (isNearModel[grid.getCell(index)] === 1 ? getModel(index) : null);
 }
 
 function readModel(channels) {
@@ -66,12 +73,9 @@ function limitChange(alpha, depth) {
   return alpha < maxAlpha ? alpha : maxAlpha;
 }
 
-/** Moves the mask toward the estimate of `models` as far as they are trusted. */
-export function* applyColorModel(scene, band, models) {
-  const { pixels, mask, grid } = scene;
-  const { depths } = band;
-  const getModel = createGridLookup(grid, models, readModel);
-  yield* processPixels(band.indexes, (index) => {
+/** Moves the mask toward the color model's estimate as far as the model is trusted. */
+export function* applyColorModel({ pixels, mask }, { indexes, depths }, getModel) {
+  yield* processPixels(indexes, (index) => {
     const model = getModel(index);
     if (model === null) return;
     const pixel = pixels[index];

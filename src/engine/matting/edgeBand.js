@@ -7,6 +7,9 @@ import { processPixels } from './processItems.js';
 export const DEPTH_PER_PIXEL = 5;
 export const MAX_DEPTH = 8 * DEPTH_PER_PIXEL;
 
+/** The band stops growing at this depth along a sharp edge. */
+export const SHARP_DEPTH = 3 * DEPTH_PER_PIXEL;
+
 // An offset holds the columns and rows between two pixels in one byte. Offset 0 marks an
 // unreached pixel; like every offset beyond the band, it has the depth MAX_DEPTH + 1.
 const COLUMN_OFFSET = 1;
@@ -23,7 +26,7 @@ const ROWS_PER_STRIP = 64;
 const PIXELS_PER_SLICE = 6000;
 
 /** Returns `searchFrom(seedIndexes)`, which spreads the seeds' offsets and adds to `band`. */
-function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets) {
+function createOffsetSearch({ width, height, pixels, mask, grid }, band, { offsets, isSharpCell }) {
   const { pixelList, cells, pixelCounts, depths } = band;
   const { getCell } = grid;
   const queue = createIndexList();
@@ -46,9 +49,11 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets
     const end = start + PIXELS_PER_SLICE;
     for (let position = start; position < end && position < queue.count; position++) {
       const index = queue.items[position];
+      const depth = depths[index];
+      const sign = depth > 0 ? 1 : -1;
+      if (sign * depth >= SHARP_DEPTH && isSharpCell(getCell(index))) continue;
       const y = (index / width) | 0;
       const x = index - y * width;
-      const sign = depths[index] > 0 ? 1 : -1;
       const columnOffset = offsets[index] + COLUMN_OFFSET;
       const columnDepth = DEPTHS_BY_OFFSET[columnOffset];
       if (x > 0 && columnDepth < DEPTHS_BY_OFFSET[offsets[index - 1]]) {
@@ -87,7 +92,7 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets
  * `cells` that hold them with their `pixelCounts`, and `depths` for the whole image: positive on the
  * kept side, negative on the erased side and 0 outside the band.
  */
-export function* findEdgeBand(scene, boundary) {
+export function* findEdgeBand(scene, boundary, isSharpCell) {
   const depths = new Int8Array(scene.mask.length);
   const offsets = new Uint8Array(scene.mask.length);
   const stripSize = ROWS_PER_STRIP * scene.width;
@@ -106,7 +111,7 @@ export function* findEdgeBand(scene, boundary) {
   });
   const pixelCounts = new Uint16Array(scene.grid.cellCount);
   const band = { pixelList: createIndexList(), cells: [], pixelCounts, depths };
-  const searchFrom = createOffsetSearch(scene, band, offsets);
+  const searchFrom = createOffsetSearch(scene, band, { offsets, isSharpCell });
   for (const seedIndexes of strips) yield* searchFrom(seedIndexes);
   return {
     indexes: getIndexes(band.pixelList),
@@ -114,6 +119,7 @@ export function* findEdgeBand(scene, boundary) {
     cells: band.cells,
     pixelCounts,
     depths,
+    isSharpCell,
   };
 }
 

@@ -79,12 +79,15 @@ export function* traceEdgeRamps(scene, boundary, band) {
     const background = pixels[outerEnd];
     const squaredContrast = getSquaredDistance(foreground, background);
     const damping = squaredContrast + WEAK_CONTRAST * WEAK_CONTRAST;
-    for (let index = outerEnd; index !== innerEnd + step; index += step) {
+    const strength = RAMP_WEIGHT * squaredContrast;
+    addVote(outerEnd, 0, strength / damping);
+    addVote(innerEnd, 1, strength / damping);
+    for (let index = outerEnd + step; index !== innerEnd; index += step) {
       const pixel = pixels[index];
       const alpha = getBlendFraction(pixel, background, foreground);
       const squaredError = getSquaredDistance(pixel, blendColors(background, foreground, alpha));
       const penalty = squaredError / (WEAK_RELATIVE_ERROR * WEAK_RELATIVE_ERROR);
-      addVote(index, alpha, (RAMP_WEIGHT * squaredContrast) / (damping + penalty));
+      addVote(index, alpha, strength / (damping + penalty));
     }
   }
 

@@ -17,9 +17,16 @@ function hasIdenticalNeighbor({ width, pixels }, index) {
   return false;
 }
 
-/** Tests whether `index` belongs to an area or line of one color that abuts `oppositeIndex`. */
+function isIsolatedDot({ width, pixels }, index) {
+  const left = pixels[index - 1];
+  return (
+    left === pixels[index + 1] && left === pixels[index - width] && left === pixels[index + width]
+  );
+}
+
+/** Tests whether `index` belongs to an area, line or dot of one color that abuts `oppositeIndex`. */
 function isFlatPixel(scene, index, oppositeIndex) {
-  if (!hasIdenticalNeighbor(scene, index)) return false;
+  if (!hasIdenticalNeighbor(scene, index)) return isIsolatedDot(scene, index);
   const step = index - oppositeIndex;
   if (countStepsToFrame(scene, index, step) === 0) return true;
   const pixel = scene.pixels[index];

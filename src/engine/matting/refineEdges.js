@@ -10,6 +10,7 @@ import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { filterAlongLuma } from './lumaFilter.js';
 import { processPixels } from './processItems.js';
 import { removeSeams } from './seams.js';
+import { findSharpEdges } from './sharpEdges.js';
 import { createGrid } from './sparseGrid.js';
 import { removeSpecks } from './specks.js';
 
@@ -38,13 +39,13 @@ export function* refineEdges({ image, mask, previousMask, bounds }) {
   const fullBoundary = yield* findBoundaryPairs(scene, bounds);
   const boundary = yield* excludeHardEdges(scene, yield* limitBoundaryLength(scene, fullBoundary));
   if (boundary.keptIndexes.length === 0) return [];
-  const band = yield* findEdgeBand(scene, boundary);
+  const band = yield* findEdgeBand(scene, boundary, yield* findSharpEdges(scene, boundary));
 
   yield* removeSeams(scene, boundary, band);
   yield* removeSpecks(scene, boundary, band);
-  const cellModels = yield* fitColorModel(scene, boundary, band);
+  const getModel = yield* fitColorModel(scene, boundary, band);
   yield* traceEdgeRamps(scene, boundary, band);
-  yield* applyColorModel(scene, band, cellModels);
+  yield* applyColorModel(scene, band, getModel);
   yield* filterAlongLuma(scene, yield* limitToPreviousMask(scene, band));
 
   const changedTiles = createTileSet(image);

@@ -18,10 +18,14 @@ export const DIFFERENCE_SPAN = 3;
 
 // A mask edge follows the photo if it explains this share of the color variation across it, and
 // the color changes by this RGB distance. The rim of a brush stroke across a subject does neither.
-const MIN_FIT = 0.2;
-const FULL_FIT = 0.4;
-const MIN_CONTRAST = 20;
-const FULL_CONTRAST = 40;
+const MIN_FIT = 0.28;
+const FULL_FIT = 0.48;
+const MIN_CONTRAST = 28;
+const FULL_CONTRAST = 50;
+
+// The fit counts less where alpha typically changes by less than this over DIFFERENCE_SPAN, because
+// the wide rim of a large brush also matches mere shading.
+const STEEP_ALPHA_CHANGE = 0.36;
 
 /** Weights by mask value, alpha^8, so that blends hardly affect a side's mean color. */
 export const PURITY_WEIGHTS = Float64Array.from({ length: 256 }, (_, value) => {
@@ -65,6 +69,7 @@ function sumSideColors({ width, pixels, mask }, { left, top, right, bottom }) {
 /** Regresses color differences on mask differences. Returns the edge and the matched energy. */
 function measureEdgeEnergy({ width, height, pixels, mask }, { left, top, right, bottom }) {
   let edgeEnergy = 0;
+  let alphaChangeSum = 0;
   let colorEnergy = 0;
   let redProduct = 0;
   let greenProduct = 0;
@@ -79,6 +84,7 @@ function measureEdgeEnergy({ width, height, pixels, mask }, { left, top, right, 
     const green = ((second >> 8) & 255) - ((first >> 8) & 255);
     const blue = ((second >> 16) & 255) - ((first >> 16) & 255);
     edgeEnergy += alphaChange * alphaChange;
+    alphaChangeSum += Math.abs(alphaChange);
     colorEnergy += red * red + green * green + blue * blue;
     redProduct += alphaChange * red;
     greenProduct += alphaChange * green;
@@ -100,7 +106,8 @@ function measureEdgeEnergy({ width, height, pixels, mask }, { left, top, right, 
   if (colorEnergy === 0) return [edgeEnergy, 0];
   const squaredProduct =
     redProduct * redProduct + greenProduct * greenProduct + blueProduct * blueProduct;
-  const fit = squaredProduct / (edgeEnergy * colorEnergy);
+  const steepness = Math.min(1, edgeEnergy / alphaChangeSum / STEEP_ALPHA_CHANGE);
+  const fit = (steepness * squaredProduct) / (edgeEnergy * colorEnergy);
   const contrast = Math.sqrt(squaredProduct) / edgeEnergy;
   const match =
     getLinearStep(fit, MIN_FIT, FULL_FIT) * getLinearStep(contrast, MIN_CONTRAST, FULL_CONTRAST);

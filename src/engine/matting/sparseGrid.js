@@ -59,7 +59,7 @@ export function* dilateCells({ columnCount, cellCount }, cells) {
 
 /**
  * Replaces the `sums` of `cells` with weighted sums over 5×5 cells. Each cell of distance along an
- * axis multiplies the weight by `decay`. Cells outside `cells` must hold zeros.
+ * axis multiplies the weight by `decay`. Where the window leaves `cells`, it is cut short.
  */
 export function* poolCells({ grid, cells, sums, decay }) {
   const channelCount = sums.length / grid.cellCount;
