@@ -2,6 +2,7 @@ import { getSquaredTolerance } from './colorTolerance.js';
 import { getFullRect } from './rect.js';
 import { createRowScanner } from './rowScanner.js';
 import { createTapMatcher } from './tapMatcher.js';
+import { createTileSet } from './tileSet.js';
 
 /**
  * Span flood fill, 4-connected (after Heckbert, "A Seed Fill Algorithm", 1990). An erased span no
@@ -61,35 +62,28 @@ function eraseAllSpans({ width, height }, { findMatch, findMismatch }, eraseRowS
 
 /**
  * Erases the visible pixels whose color is within the tolerance of the one at `point`: those
- * connected to it, or all of them with `everywhere`. Returns their bounds, or null if `point` is
- * not on a visible pixel.
+ * connected to it, or all of them with `everywhere`. Returns the changed rects, which are none if
+ * `point` is not on a visible pixel.
  */
 export function eraseSimilarPixels({ maskedImage, tileIndex }, { point, intensity, everywhere }) {
   const { width, height, imagePixels, subjectPixels, eraseSpan } = maskedImage;
   const isInside = point.x >= 0 && point.x < width && point.y >= 0 && point.y < height;
   const seedIndex = Math.floor(point.y) * width + Math.floor(point.x);
-  if (!isInside || subjectPixels[seedIndex] === 0) return null;
+  if (!isInside || subjectPixels[seedIndex] === 0) return [];
 
   const matcher = createTapMatcher(maskedImage, tileIndex, {
     seedColor: imagePixels[seedIndex],
     squaredTolerance: getSquaredTolerance(intensity),
   });
   const scanner = createRowScanner(tileIndex, matcher, getFullRect(maskedImage));
-  let left = width;
-  let top = height;
-  let right = 0;
-  let bottom = 0;
+  const { addSpan, getRects } = createTileSet(maskedImage);
 
   function eraseRowSpan(y, start, end) {
     eraseSpan(start, end);
-    const rowStart = y * width;
-    if (start - rowStart < left) left = start - rowStart;
-    if (end - rowStart > right) right = end - rowStart;
-    if (y < top) top = y;
-    if (y >= bottom) bottom = y + 1;
+    addSpan(y, start - y * width, end - y * width);
   }
 
   if (everywhere) eraseAllSpans(maskedImage, scanner, eraseRowSpan);
   else eraseConnectedSpans(maskedImage, scanner, seedIndex, eraseRowSpan);
-  return { left, top, right, bottom };
+  return getRects();
 }

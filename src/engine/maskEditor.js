@@ -117,16 +117,17 @@ export function createMaskEditor({ image, mask }) {
   }
 
   function performTap(tap) {
-    const bounds = eraseSimilarPixels(maskDocument, tap);
-    lastTap = bounds && { ...tap, baseRevision: maskDocument.getRevision() };
-    if (!bounds) return;
-    maskDocument.markRectsChanged([bounds]);
+    const rects = eraseSimilarPixels(maskDocument, tap);
+    if (rects.length === 0) return;
+    lastTap = { ...tap, baseRevision: maskDocument.getRevision() };
+    maskDocument.markRectsChanged(rects);
     hasPendingStep = true;
-    stepWork = completeStep(tap.smartEdges ? softenSelection(maskDocument, bounds) : null);
+    stepWork = completeStep(tap.smartEdges ? softenSelection(maskDocument, rects) : null);
   }
 
   function applyMagicTap(point, options) {
     finishPreviousEdit();
+    releaseLastTap();
     performTap({ ...options, point });
   }
 

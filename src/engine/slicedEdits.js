@@ -21,13 +21,14 @@ function* scaleProgress(work, start, end) {
   }
 }
 
-/** Softens the boundary of the step's selection, which lies inside `bounds`. */
-export function* softenSelection(maskDocument, bounds) {
+/** Softens the boundary of the step's selection, which lies inside `rects`. */
+export function* softenSelection(maskDocument, rects) {
   const { image, mask } = maskDocument.maskedImage;
   const previousMask = maskDocument.committedMask;
-  maskDocument.reserveRects([expandRect(bounds, EDGE_MARGIN)]);
-  const rects = yield* refineEdges({ image, mask, previousMask, bounds });
-  yield* maskDocument.publishRects(rects);
+  const bounds = getBoundingRect(rects);
+  maskDocument.reserveRects(rects.map((rect) => expandRect(rect, EDGE_MARGIN)));
+  const refinedRects = yield* refineEdges({ image, mask, previousMask, bounds });
+  yield* maskDocument.publishRects(refinedRects);
 }
 
 /** Completes a Magic Brush stroke. The subject changes only once the selection is final. */
@@ -44,7 +45,7 @@ export function* completeMagicBrush(maskDocument, { painter, points, options }) 
   const radius = options.size / 2;
   yield* restoreSubjectPixels({ image, mask, previousMask, bounds, points, radius });
   yield* maskDocument.publishRects(rects);
-  yield* softenSelection(maskDocument, bounds);
+  yield* softenSelection(maskDocument, rects);
 }
 
 /** Erases the pixels where `subjectMask` is 0, and returns the changed rects. */
@@ -79,7 +80,7 @@ export function* isolateSubject(maskDocument, { source, cropPath }) {
   if (rects.length > 0) {
     maskDocument.markRectsChanged(rects);
     yield;
-    const softening = softenSelection(maskDocument, getBoundingRect(rects));
+    const softening = softenSelection(maskDocument, rects);
     yield* scaleProgress(softening, SEGMENTATION_PROGRESS, 1);
   }
   return true;

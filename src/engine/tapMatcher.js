@@ -3,6 +3,11 @@ import { MatchState } from './rowScanner.js';
 
 const MIN_OPAQUE_PIXEL = 0xff000000;
 
+// A pixel word is inside a cube whose side is below 128 exactly if neither `pixel - minCorner` nor
+// `maxCorner - pixel` has one of these bits. That tests all channels at once, with no table read.
+const OUTSIDE_CUBE_BITS = 0xff808080;
+const MAX_CUBE_HALF_SIDE = 63;
+
 /** Maps the low 16 bits of a pixel, its red and green, to the squared distance left for blue. */
 function createBlueLimits(seedRed, seedGreen, squaredTolerance) {
   const tolerance = Math.floor(Math.sqrt(squaredTolerance));
@@ -28,25 +33,15 @@ function getMinSquaredDelta(value, min, max) {
   return value > max ? (value - max) * (value - max) : 0;
 }
 
-/**
- * Returns the largest cube of opaque colors around `seedChannels` that is within the tolerance and
- * whose side is a power of two. A pixel is inside it if `(pixel - corner) & outsideBits` is 0,
- * which needs no table read.
- */
-function findInnerCube(seedChannels, squaredTolerance, side = 256) {
-  const minimums = seedChannels.map((value) => clamp(value - (side >> 1), 0, 256 - side));
-  const maxSquaredDistance = minimums.reduce(
-    (sum, min, channel) => sum + getMaxSquaredDelta(seedChannels[channel], min, min + side - 1),
-    0,
-  );
-  if (maxSquaredDistance > squaredTolerance) {
-    return findInnerCube(seedChannels, squaredTolerance, side / 2);
-  }
-  const [minRed, minGreen, minBlue] = minimums;
-  return {
-    corner: MIN_OPAQUE_PIXEL + (minBlue << 16) + (minGreen << 8) + minRed,
-    outsideBits: ~((side - 1) * 0x010101),
-  };
+/** Returns the pixel words at two corners of a cube of opaque colors within the tolerance. */
+function getInnerCube(seedColor, squaredTolerance) {
+  const halfSide = Math.min(Math.floor(Math.sqrt(squaredTolerance / 3)), MAX_CUBE_HALF_SIDE);
+  const getCorner = (offset) =>
+    [0, 8, 16].reduce(
+      (pixel, shift) => pixel + (clamp(((seedColor >> shift) & 255) + offset, 0, 255) << shift),
+      MIN_OPAQUE_PIXEL,
+    );
+  return { minCorner: getCorner(-halfSide), maxCorner: getCorner(halfSide) };
 }
 
 /**
@@ -60,7 +55,7 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
   const seedGreen = (seedColor >> 8) & 255;
   const seedBlue = (seedColor >> 16) & 255;
   const blueLimits = createBlueLimits(seedRed, seedGreen, squaredTolerance);
-  const innerCube = findInnerCube([seedRed, seedGreen, seedBlue], squaredTolerance);
+  const innerCube = getInnerCube(seedColor, squaredTolerance);
 
   function findMatch(start, end) {
     for (let index = start; index < end; index++) {
@@ -78,11 +73,11 @@ export function createTapMatcher(maskedImage, tileIndex, { seedColor, squaredTol
    * the test of an opaque pixel is inlined.
    */
   function findMismatch(start, end) {
-    const { corner, outsideBits } = innerCube;
+    const { minCorner, maxCorner } = innerCube;
     const step = start < end ? 1 : -1;
     for (let index = start; index !== end; index += step) {
       const pixel = subjectPixels[index];
-      if (((pixel - corner) & outsideBits) === 0) continue;
+      if ((((pixel - minCorner) | (maxCorner - pixel)) & OUTSIDE_CUBE_BITS) === 0) continue;
       if (pixel >= MIN_OPAQUE_PIXEL) {
         const blueDelta = ((pixel >> 16) & 255) - seedBlue;
         if (blueDelta * blueDelta > blueLimits[pixel & 0xffff]) return index;

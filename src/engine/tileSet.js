@@ -14,7 +14,10 @@ export function createTileSet({ width, height }) {
   /** Adds the pixels [left, right) of row `y`, which must lie inside the image. */
   function addSpan(y, left, right) {
     const rowStart = (y >> TILE_SHIFT) * columnCount;
-    tiles.fill(1, rowStart + (left >> TILE_SHIFT), rowStart + ((right - 1) >> TILE_SHIFT) + 1);
+    const firstTile = rowStart + (left >> TILE_SHIFT);
+    const lastTile = rowStart + ((right - 1) >> TILE_SHIFT);
+    if (firstTile === lastTile) tiles[firstTile] = 1;
+    else tiles.fill(1, firstTile, lastTile + 1);
   }
 
   /** Adds the parts of `rects` that lie inside the image. */
