@@ -1,7 +1,7 @@
 import { filterPairsByCell, poolPairValues } from './boundaryPairs.js';
 
-// About 20 times the outline of a solid subject at working size. A tap that spreads through grass or
-// gravel can have ten times as many pairs.
+// About 20 times the outline of a solid subject at working size. A tap that spreads through grass
+// or gravel can have ten times as many pairs.
 const MAX_PAIR_COUNT = 100_000;
 
 /**

@@ -22,6 +22,12 @@ export function countStepsToFrame({ width, height }, index, step) {
   return step < 0 ? x : width - 1 - x;
 }
 
+/** Returns `index` after `stepCount` steps, or after as many as stay within the image. */
+export function stepWithinImage(size, index, step, stepCount) {
+  const stepsToFrame = countStepsToFrame(size, index, step);
+  return index + step * (stepCount < stepsToFrame ? stepCount : stepsToFrame);
+}
+
 /** Calls `processPair(selectedIndex, keptIndex)` for each pair and yields between slices. */
 export function processPairs({ selectedIndexes, keptIndexes }, processPair) {
   return processInSlices(keptIndexes.length, PAIRS_PER_SLICE, (start, end) => {

@@ -1,10 +1,11 @@
+import { measureBoundaryShape } from './boundaryShape.js';
 import { scaleVector } from './colorAlgebra.js';
 import { measureSideColors } from './colorStatistics.js';
 import { fitDiscriminant } from './discriminant.js';
 import { MAX_DEPTH } from './edgeBand.js';
 import { createGridLookup } from './gridInterpolation.js';
 import { getLinearStep } from './linearStep.js';
-import { getModelConfidence, measureBoundaryShape } from './modelConfidence.js';
+import { getModelConfidence } from './modelConfidence.js';
 import { processCells, processPixels } from './processItems.js';
 import { dilateCells } from './sparseGrid.js';
 
@@ -31,7 +32,7 @@ export function* fitColorModel(scene, boundary, band) {
   const softCells = band.cells.filter((cell) => !band.isSharpCell(cell));
   const cells = yield* dilateCells(grid, softCells);
   const { getForeground, getBackground } = yield* measureSideColors(scene, band, cells);
-  const getShape = yield* measureBoundaryShape(scene, { boundary, band, cells });
+  const getShape = yield* measureBoundaryShape(scene, boundary, cells);
   const models = new Float32Array(grid.cellCount * CHANNEL_COUNT);
   const isNearModel = new Uint8Array(grid.cellCount);
   yield* processCells(cells, (cell) => {

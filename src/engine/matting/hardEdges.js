@@ -1,8 +1,11 @@
 import { countStepsToFrame, filterPairsByCell, poolPairValues } from './boundaryPairs.js';
-import { getBlendFraction, getSquaredBlendError } from './pixelColors.js';
+import { getBlendFraction, getSquaredBlendError, getSquaredDistance } from './pixelColors.js';
 
 // Rounding moves an anti-aliased pixel at most this far off the line between its two colors.
 const MAX_SQUARED_ROUNDING_ERROR = 3;
+
+// The bands of a smooth gradient are flat too, but differ by at most this RGB distance.
+const MAX_BANDING_STEP = 6;
 
 // Flat artwork has a few pairs that look soft, at one-pixel details. Photos and anti-aliased
 // artwork have a few that look hard, where an edge happens to follow the pixel grid.
@@ -37,12 +40,18 @@ function isFlatPixel(scene, index, oppositeIndex) {
   return getSquaredBlendError(pixel, opposite, inner) > MAX_SQUARED_ROUNDING_ERROR;
 }
 
+function isHardPair(scene, selectedIndex, keptIndex) {
+  if (!isFlatPixel(scene, keptIndex, selectedIndex)) return false;
+  const squaredStep = getSquaredDistance(scene.pixels[selectedIndex], scene.pixels[keptIndex]);
+  const isBanding = squaredStep > 0 && squaredStep <= MAX_BANDING_STEP * MAX_BANDING_STEP;
+  return !isBanding && isFlatPixel(scene, selectedIndex, keptIndex);
+}
+
 /** Returns `boundary` without the stretches that separate flat colors with no blended pixels. */
 export function* excludeHardEdges(scene, boundary) {
   const { grid } = scene;
   const { sums: votes } = yield* poolPairValues(grid, boundary, (selectedIndex, keptIndex) => {
-    const isHard =
-      isFlatPixel(scene, keptIndex, selectedIndex) && isFlatPixel(scene, selectedIndex, keptIndex);
+    const isHard = isHardPair(scene, selectedIndex, keptIndex);
     return (isHard ? 1 : 0) - MIN_HARD_PAIR_SHARE;
   });
   return yield* filterPairsByCell(grid, boundary, (cell) => votes[cell] < 0);

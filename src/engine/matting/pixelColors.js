@@ -46,13 +46,13 @@ export function getSquaredBlendError(pixel, start, end) {
   return getSquaredDistance(pixel, blendColors(start, end, getBlendFraction(pixel, start, end)));
 }
 
-/** Returns the RGB word of channels that may be fractional or outside [0, 255]. */
+/**
+ * Returns the RGB word of channels that may be fractional or outside [0, 255]. On Hermes, inline
+ * comparisons are several times faster than a call to clamp.
+ */
 export function packColor(red, green, blue) {
-  return roundToByte(red) | (roundToByte(green) << 8) | (roundToByte(blue) << 16);
-}
-
-// Comparisons are several times faster than Math.min and Math.max on Hermes.
-function roundToByte(value) {
-  if (value <= 0) return 0;
-  return value < 255 ? (value + 0.5) | 0 : 255;
+  const redByte = red > 255 ? 255 : red > 0 ? red + 0.5 : 0;
+  const greenByte = green > 255 ? 255 : green > 0 ? green + 0.5 : 0;
+  const blueByte = blue > 255 ? 255 : blue > 0 ? blue + 0.5 : 0;
+  return redByte | (greenByte << 8) | (blueByte << 16);
 }

@@ -112,6 +112,15 @@ describe('leftovers', () => {
     expect(Math.max(...eraseColor(image, { color: WHITE, tolerance: 10 }).mask)).toBe(0);
   });
 
+  test('erases a patch of JPEG banding', () => {
+    const isPatch = (x, y) => x >= 40 && x < 72 && y >= 40 && y < 48;
+    const image = drawBitmap(SIZE.width, SIZE.height, (x, y) =>
+      isPatch(x, y) ? [248, 249, 250] : WHITE,
+    );
+
+    expect(Math.max(...eraseSelection(image, (x, y) => !isPatch(x, y)).mask)).toBe(0);
+  });
+
   test('keeps a dot of ink', () => {
     expect(
       measureCutout({ foreground: DARK_GRAY, background: WHITE, getAlpha: getDotAlpha }, 10),
