@@ -9,7 +9,7 @@ const CAPACITY_SCALE = 32;
 const BASE_SMOOTHNESS = 0.15;
 const CONTRAST_SMOOTHNESS = 3;
 // Multiple of the band's mean squared contrast at which the added cost falls to a quarter.
-const CONTRAST_SCALE = 1;
+const CONTRAST_SCALE = 0.25;
 const FIXED_NEIGHBOR_COST = 1;
 
 const NODES_PER_SLICE = 2000;

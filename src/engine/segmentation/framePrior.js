@@ -7,10 +7,10 @@ import { NO_REGION } from './regions.js';
 // Regions whose border contrast is below this multiple of the mean form one smooth surface.
 const SMOOTH_CONTRAST_FACTOR = 0.7;
 // Frame length of a backdrop, as a multiple of the square root of its area.
-const MIN_BOUNDARY_CONNECTIVITY = 2.3;
+const MIN_BOUNDARY_CONNECTIVITY = 2;
 const MIN_BACKDROP_FRAME_FRACTION = 0.1;
 // Fraction of the top and side edges that backdrops cover in a photo with a plain background.
-const PLAIN_FRAME_FRACTION = 0.65;
+const PLAIN_FRAME_FRACTION = 0.7;
 // Expected distance from the frame to the subject, as a fraction of the photo's short side.
 const MARGIN_PER_PHOTO_SIDE = 0.1;
 

@@ -7,9 +7,9 @@ import { NO_REGION } from './regions.js';
 
 const STAGE_COUNT = 3;
 const KNOWN_BACKGROUND_SCORE = -5;
-const SCORE_FIDELITY = 0.04;
+const SCORE_FIDELITY = 0.02;
 // Restores the confidence that diffusion takes from the scores.
-const SCORE_GAIN = 1.3;
+const SCORE_GAIN = 1.8;
 
 // Integer capacity of one cell with a score of 1.
 const CAPACITY_SCALE = 16;

@@ -10,7 +10,7 @@ const FIRST_RADIUS = 2;
 const LEVEL_RATIO = 3;
 // Log odds in favor of the previous level's label.
 const PREVIOUS_LABEL_WEIGHT = 0.2;
-const COLOR_WEIGHT = 1;
+const COLOR_WEIGHT = 2;
 const NODES_PER_SLICE = 2000;
 
 /**

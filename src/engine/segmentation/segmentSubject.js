@@ -34,7 +34,7 @@ function* createPrior({ grid, regions, cropPath, source }) {
   const { count, kinds, areas, unknownArea } = regions;
   const excludedArea = sumValues(count, (region) => (kinds[region] === MARKED ? areas[region] : 0));
   if (excludedArea > MIN_EXCLUDED_FRACTION * unknownArea) {
-    return yield* createLassoPrior({ grid, regions, cropPath, source });
+    return createLassoPrior({ grid, regions, cropPath, source });
   }
   markFrameBackground(regions);
   yield;
