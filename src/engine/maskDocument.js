@@ -57,16 +57,18 @@ export function createMaskDocument(image, initialMask) {
     composeRects(rects);
   }
 
-  /** A step that changed no visible pixel adds no history and leaves the mask as it was. */
+  /** Returns false, adds no history and restores the mask if the step changed no visible pixel. */
   function* commitStep() {
     const rects = stepTiles.getRects();
-    if (history.hasVisibleChange(rects)) {
+    const hasChanges = history.hasVisibleChange(rects);
+    if (hasChanges) {
       yield* history.commit(rects);
       revision++;
     } else {
       history.rollBack(rects);
     }
     stepTiles.clear();
+    return hasChanges;
   }
 
   function publishRevision(rects) {
@@ -111,6 +113,7 @@ export function createMaskDocument(image, initialMask) {
     undo: () => publishRevision(history.undo()),
     redo: () => publishRevision(history.redo()),
     removeLastStep: () => publishRevision(history.removeLastStep()),
+    clearRedoSteps: history.clearRedoSteps,
     reset,
     decontaminateSubject,
     takeDirtyRects: dirtyTiles.takeRects,

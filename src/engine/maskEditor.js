@@ -25,12 +25,16 @@ export function createMaskEditor({ image, mask }) {
   let hasPendingStep = false;
   let stroke = null;
   let lastTap = null;
+  // The tap that `stepWork` is refining, and one that was undone before it reached the history.
+  let pendingTap = null;
+  let undoneTap = null;
   let autoStatus = 'idle';
   let autoProgress = 0;
 
   function closeStep() {
     stroke = null;
     stepWork = null;
+    pendingTap = null;
     hasPendingStep = false;
     if (autoStatus === 'running') autoStatus = 'idle';
     colorWork = maskDocument.decontaminateSubject();
@@ -45,7 +49,7 @@ export function createMaskEditor({ image, mask }) {
   function* completeStep(refinement) {
     try {
       if (refinement) yield* refinement;
-      yield* maskDocument.commitStep();
+      if (yield* maskDocument.commitStep()) undoneTap = null;
       closeStep();
     } catch (error) {
       discardStep();
@@ -121,6 +125,7 @@ export function createMaskEditor({ image, mask }) {
     if (rects.length === 0) return;
     lastTap = { ...tap, baseRevision: maskDocument.getRevision() };
     maskDocument.markRectsChanged(rects);
+    pendingTap = tap;
     hasPendingStep = true;
     stepWork = completeStep(tap.smartEdges ? softenSelection(maskDocument, rects) : null);
   }
@@ -155,12 +160,30 @@ export function createMaskEditor({ image, mask }) {
     stepWork = completeStep(runAuto(options));
   }
 
-  function traverseHistory(canTraverse, traverse) {
-    finishPreviousEdit();
+  /** Refining a ragged tap can take seconds, so Undo drops that work and Redo repeats the tap. */
+  function undo() {
     releaseLastTap();
-    if (!canTraverse()) return;
-    traverse();
+    if (pendingTap) {
+      undoneTap = pendingTap;
+      maskDocument.clearRedoSteps();
+      discardStep();
+      return;
+    }
+    finishPreviousEdit();
+    if (maskDocument.canUndo()) maskDocument.undo();
     closeStep();
+  }
+
+  function redo() {
+    finishPreviousEdit();
+    if (maskDocument.canRedo()) {
+      maskDocument.redo();
+      closeStep();
+    } else if (undoneTap) {
+      performTap(undoneTap);
+      undoneTap = null;
+    }
+    releaseLastTap();
   }
 
   function reset() {
@@ -168,14 +191,15 @@ export function createMaskEditor({ image, mask }) {
     if (!maskDocument.isPristine()) maskDocument.reset();
     finishPreviousEdit();
     releaseLastTap();
+    undoneTap = null;
     settle();
   }
 
   function getState() {
     return {
       canUndo: hasPendingStep || maskDocument.canUndo(),
-      canRedo: !hasPendingStep && maskDocument.canRedo(),
-      isPristine: !hasPendingStep && maskDocument.isPristine(),
+      canRedo: !hasPendingStep && (undoneTap !== null || maskDocument.canRedo()),
+      isPristine: !hasPendingStep && !undoneTap && maskDocument.isPristine(),
       isStroking: stroke !== null,
       isSettled: isSettled(),
       lastTapIntensity: lastTap?.intensity ?? null,
@@ -197,8 +221,8 @@ export function createMaskEditor({ image, mask }) {
     adjustLastTap,
     releaseLastTap,
     applyAuto,
-    undo: () => traverseHistory(maskDocument.canUndo, maskDocument.undo),
-    redo: () => traverseHistory(maskDocument.canRedo, maskDocument.redo),
+    undo,
+    redo,
     reset,
     runSlice,
     settle,

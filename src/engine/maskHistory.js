@@ -96,6 +96,10 @@ export function createMaskHistory({ width, height, mask, imagePixels }) {
     return applyStep(undoSteps.pop(), true);
   }
 
+  function clearRedoSteps() {
+    redoSteps = [];
+  }
+
   /** Removes all steps and makes the current mask the committed one. */
   function clear() {
     undoSteps = [];
@@ -111,6 +115,7 @@ export function createMaskHistory({ width, height, mask, imagePixels }) {
     undo,
     redo,
     removeLastStep,
+    clearRedoSteps,
     clear,
     canUndo: () => undoSteps.length > 0,
     canRedo: () => redoSteps.length > 0,

@@ -86,6 +86,50 @@ test('undo during a stroke undoes that stroke and ignores its later points', () 
   expect(new Set(editor.mask)).toEqual(new Set([255]));
 });
 
+describe('undo of a tap that is still being refined', () => {
+  function createTappedEditor() {
+    const editor = createDiscEditor();
+    eraseDot(editor, DISC_CENTER);
+    editor.applyMagicTap(WALL_POINT, SMART_TAP);
+    editor.runSlice();
+    editor.releaseLastTap();
+    return editor;
+  }
+
+  test('restores the mask without committing the tap', () => {
+    const editor = createTappedEditor();
+
+    editor.undo();
+
+    expect(getMaskValue(editor, WALL_POINT)).toBe(255);
+    expect(editor.getState()).toMatchObject({ canUndo: true, canRedo: true, revision: 1 });
+  });
+
+  test('can be redone after the steps before it', () => {
+    const expectedEditor = createTappedEditor();
+    expectedEditor.settle();
+    const editor = createTappedEditor();
+
+    [editor.undo, editor.undo, editor.redo, editor.redo].forEach((traverse) => traverse());
+    editor.settle();
+
+    expect(findDifference(editor.subject.data, expectedEditor.subject.data)).toBeNull();
+    expect(editor.getState()).toMatchObject({ canRedo: false, lastTapIntensity: null });
+  });
+
+  test.each([
+    ['a new step', (editor) => eraseDot(editor, WALL_POINT)],
+    ['reset', (editor) => editor.reset()],
+  ])('cannot be redone after %s', (action, performAction) => {
+    const editor = createTappedEditor();
+    editor.undo();
+
+    performAction(editor);
+
+    expect(editor.getState().canRedo).toBe(false);
+  });
+});
+
 describe('cancelStroke', () => {
   function drawCanceledStroke(editor, tool = 'erase') {
     editor.beginStroke(WALL_POINT, { tool, size: 30, intensity: 30, smartEdges: false });
