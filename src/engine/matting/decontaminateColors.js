@@ -66,10 +66,10 @@ function* recolorRim(scene, { indexes, cells }, getRegion) {
 }
 
 /**
- * Removes the old background's color from the partly kept pixels of `subject` after `mask` changed
- * in `rects`, where `subject` must hold the plain product of `image` and `mask`. The result depends
- * on `image` and `mask` alone, whatever the sequence of updates. Yields between slices of work, and
- * returns rects that cover the changes.
+ * Removes the old background's color from the partly kept pixels of `subject` by blur fusion (Forte
+ * and Pitié, 2021). In `rects`, where `mask` changed, `subject` must hold the plain product of
+ * `image` and `mask`. The result depends on `image` and `mask` alone, whatever the sequence of
+ * updates. Yields between slices of work, and returns rects that cover the changes.
  */
 export function* decontaminateColors({ image, mask, subject, rects }) {
   const { width, height } = image;

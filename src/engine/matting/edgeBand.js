@@ -89,8 +89,8 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, { offse
 /**
  * Finds the visible pixels within MAX_DEPTH of `boundary` by propagating offsets (Danielsson, 1980)
  * breadth first. Returns their `indexes`, of which `boundaryIndexes` touch the boundary, the grid
- * `cells` that hold them with their `pixelCounts`, and `depths` for the whole image: positive on the
- * kept side, negative on the erased side and 0 outside the band.
+ * `cells` that hold them with their `pixelCounts`, and `depths` for the whole image: positive on
+ * the kept side, negative on the erased side and 0 outside the band.
  */
 export function* findEdgeBand(scene, boundary, isSharpCell) {
   const depths = new Int8Array(scene.mask.length);

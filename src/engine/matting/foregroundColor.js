@@ -1,4 +1,10 @@
-import { blendColors, getBlendFraction, MIN_VISIBLE_PIXEL, packColor } from './pixelColors.js';
+import {
+  blendColors,
+  getBlendFraction,
+  getLuma,
+  MIN_VISIBLE_PIXEL,
+  packColor,
+} from './pixelColors.js';
 import { PURITY_WEIGHTS } from './rimStatistics.js';
 
 // The variance of the background relative to the foreground's. It limits how far unmixing
@@ -11,6 +17,9 @@ const ALPHA_TOLERANCE = 0.12;
 
 // The regional foreground color counts as this many opaque neighbors.
 const REGION_WEIGHT = 2;
+
+// A background with less chroma than this RGB distance from gray casts no visible spill.
+const MIN_SPILL_CHROMA = 30;
 
 /** Returns the mean of `regionColor` and the nearly opaque pixels in the 3×3 window at `index`. */
 function getLocalForeground({ width, pixels, mask }, index, regionColor) {
@@ -54,13 +63,38 @@ function unmixColor(color, maskAlpha, foreground, background) {
 }
 
 /**
- * Returns the RGB word of a partly kept pixel without its background. After blur fusion (Forte and
- * Pitié, 2021), with `region` as the wide blur and a 3×3 window as the narrow one.
+ * Removes the hue of `background` from `color`, down to gray or to its amount in `foreground`.
+ * JPEG spreads chroma farther than luma, so unmixing alone leaves a tint.
+ */
+function suppressSpill(color, foreground, background) {
+  const gray = ((background & 255) + ((background >> 8) & 255) + (background >> 16)) / 3;
+  const red = (background & 255) - gray;
+  const green = ((background >> 8) & 255) - gray;
+  const blue = (background >> 16) - gray;
+  const amount = red * (color & 255) + green * ((color >> 8) & 255) + blue * (color >> 16);
+  const foregroundAmount =
+    red * (foreground & 255) + green * ((foreground >> 8) & 255) + blue * (foreground >> 16);
+  const excess = foregroundAmount > 0 ? amount - foregroundAmount : amount;
+  if (excess <= 0) return color;
+  const spill =
+    excess / (red * red + green * green + blue * blue + MIN_SPILL_CHROMA * MIN_SPILL_CHROMA);
+  const luma = getLuma(red, green, blue);
+  return packColor(
+    (color & 255) - spill * (red - luma),
+    ((color >> 8) & 255) - spill * (green - luma),
+    (color >> 16) - spill * (blue - luma),
+  );
+}
+
+/**
+ * Returns the RGB word of a partly kept pixel without its background. `region` serves as blur
+ * fusion's wide blur, and a 3×3 window as its narrow one.
  */
 export function estimateForeground(scene, index, region) {
   const color = scene.pixels[index] & 0xffffff;
   if (region === null) return color;
   const foreground = getLocalForeground(scene, index, region.foreground);
   const unmixed = unmixColor(color, scene.mask[index] / 255, foreground, region.background);
-  return region.edgeMatch === 1 ? unmixed : blendColors(color, unmixed, region.edgeMatch);
+  const result = suppressSpill(unmixed, region.foreground, region.background);
+  return region.edgeMatch === 1 ? result : blendColors(color, result, region.edgeMatch);
 }

@@ -27,7 +27,7 @@ function isIsolatedDot({ width, pixels }, index) {
   );
 }
 
-/** Tests whether `index` belongs to an area, line or dot of one color that abuts `oppositeIndex`. */
+/** Tests whether `index` is in an area, line or dot of one color that abuts `oppositeIndex`. */
 function isFlatPixel(scene, index, oppositeIndex) {
   if (!hasIdenticalNeighbor(scene, index)) return isIsolatedDot(scene, index);
   const step = index - oppositeIndex;

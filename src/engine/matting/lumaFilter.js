@@ -47,8 +47,8 @@ function getFilteredValue({ width, pixels, mask }, index) {
 }
 
 /**
- * Applies a 3×3 guided filter (He, Sun and Tang, 2010) to the partly kept pixels at `indexes`, with
- * luma as the guide. It removes the 2×2 blocks that JPEG's chroma leaves in alpha.
+ * Applies a 3×3 guided filter (He, Sun and Tang, 2010) to the partly kept pixels at `indexes`,
+ * with luma as the guide. It removes the 2×2 blocks that JPEG's chroma leaves in alpha.
  */
 export function* filterAlongLuma(scene, indexes) {
   const { width, height, mask } = scene;

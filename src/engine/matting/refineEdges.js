@@ -26,27 +26,32 @@ function* limitToPreviousMask({ mask, previousMask }, band) {
 }
 
 /**
- * Gives the boundary of a selection soft alpha. `mask` must equal `previousMask` with the selection,
- * which lies inside `bounds`, set to 0. Writes to `mask` only within 8 px of the boundary between
- * selected and kept pixels, and never above `previousMask`. Yields between slices of work, and
- * returns rects that cover the changes.
+ * Gives the boundary of a selection soft alpha: by sampling along edge ramps (Wang and Cohen, 2007)
+ * where it is solid, and from a local linear color model (Levin, Lischinski and Weiss, 2008) where
+ * it is hairy. `mask` must equal `previousMask` with the selection, which lies inside `bounds`, set
+ * to 0. Writes to `mask` only within 8 px of the boundary and never above `previousMask`. Yields
+ * between slices of work, and returns rects that cover the changes.
  */
 export function* refineEdges({ image, mask, previousMask, bounds }) {
   const { width, height } = image;
   const grid = createGrid(image);
   const scene = { width, height, pixels: getPixelWords(image), mask, previousMask, grid };
 
-  const fullBoundary = yield* findBoundaryPairs(scene, bounds);
-  const boundary = yield* excludeHardEdges(scene, yield* limitBoundaryLength(scene, fullBoundary));
+  let boundary = yield* findBoundaryPairs(scene, bounds);
+  boundary = yield* limitBoundaryLength(scene, boundary);
+  boundary = yield* excludeHardEdges(scene, boundary);
   if (boundary.keptIndexes.length === 0) return [];
-  const band = yield* findEdgeBand(scene, boundary, yield* findSharpEdges(scene, boundary));
+  const isSharpCell = yield* findSharpEdges(scene, boundary);
+  const band = yield* findEdgeBand(scene, boundary, isSharpCell);
 
   yield* removeSeams(scene, boundary, band);
   yield* removeSpecks(scene, boundary, band);
+  // The model takes its samples while the new boundary is still binary.
   const getModel = yield* fitColorModel(scene, boundary, band);
   yield* traceEdgeRamps(scene, boundary, band);
   yield* applyColorModel(scene, band, getModel);
-  yield* filterAlongLuma(scene, yield* limitToPreviousMask(scene, band));
+  const partialIndexes = yield* limitToPreviousMask(scene, band);
+  yield* filterAlongLuma(scene, partialIndexes);
 
   const changedTiles = createTileSet(image);
   changedTiles.addRects(band.cells.map(grid.getCellRect));

@@ -1,4 +1,4 @@
-import { countStepsToFrame, poolPairValues } from './boundaryPairs.js';
+import { countStepsToFrame, poolPairValues, stepWithinImage } from './boundaryPairs.js';
 import { getSquaredDistance } from './pixelColors.js';
 
 // Each side of a boundary pair is probed this many pixels away, along the pair's row or column.
@@ -9,8 +9,10 @@ const FAR_STEPS = 7;
 const MAX_SELECTED_DRIFT = 0.07;
 const MAX_KEPT_DRIFT = 0.2;
 
-// A fainter edge may belong to a speck, which is erased only if the band covers all of it.
-const MIN_SHARP_CONTRAST = 32;
+// A fainter boundary is no edge of the photo. It needs the full band only if it may belong to a
+// speck, which is at most this wide.
+const MIN_SHARP_CONTRAST = 16;
+const MAX_SPECK_WIDTH = 16;
 
 // Even on a sharp edge, a row or column that crosses it at a shallow angle fails the test.
 const MIN_SHARP_PAIR_SHARE = 0.6;
@@ -24,7 +26,9 @@ function isSharpPair(scene, selectedIndex, keptIndex) {
   const selected = pixels[selectedIndex - NEAR_STEPS * step];
   const kept = pixels[keptIndex + NEAR_STEPS * step];
   const squaredContrast = getSquaredDistance(selected, kept);
-  if (squaredContrast < MIN_SHARP_CONTRAST * MIN_SHARP_CONTRAST) return false;
+  if (squaredContrast < MIN_SHARP_CONTRAST * MIN_SHARP_CONTRAST) {
+    return mask[stepWithinImage(scene, keptIndex, step, MAX_SPECK_WIDTH)] !== 0;
+  }
   const selectedDrift = getSquaredDistance(selected, pixels[selectedIndex - FAR_STEPS * step]);
   if (selectedDrift >= MAX_SELECTED_DRIFT * MAX_SELECTED_DRIFT * squaredContrast) return false;
   const keptDrift = getSquaredDistance(kept, pixels[keptIndex + FAR_STEPS * step]);

@@ -47,6 +47,15 @@ test('partly kept pixels lose the color of the wall', () => {
   expect(getMaxColorError(subject, () => DISC_COLOR)).toBeLessThan(10);
 });
 
+test('a green screen leaves no tint where its color reaches past the alpha ramp', () => {
+  const getAlpha = (x, y) => getDiscAlpha(x, y) ** 2;
+  const image = drawComposite({ foreground: [200, 200, 200], background: [40, 200, 60], getAlpha });
+  const { subject } = createCutout(image, discMask);
+
+  const isGreen = (x, y) => getPixel(subject, x, y)[1] > getPixel(subject, x, y)[0] + 15;
+  expect(findPixels(SIZE, isGreen)).toEqual([]);
+});
+
 test('transparent pixels give no color', () => {
   const { subject } = createCutout(clearLeftOf(drawDisc(), 80), discMask);
 
