@@ -47,7 +47,7 @@ const STEPS_BY_VIEW = {
     await setFaults(app.page, { disk: 'full' });
     await canvas.tapImage(WALL_POINT);
     await app.pressControls('Back');
-    await app.getControl('Stay').waitFor();
+    await app.waitForElement(app.getControl('Stay'));
   },
   'Background: None': openBackground,
   'Background: Color with invalid hex text': async (app) => {

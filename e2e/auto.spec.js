@@ -54,3 +54,18 @@ test('Auto says so when it finds no subject, and changes nothing', async ({ app,
   await canvas.expectColor(SUBJECT_CENTER, WALL_COLOR);
   await expect(app.getControl('Undo')).toBeDisabled();
 });
+
+test('Auto shows its progress while it runs', async ({ app, page }) => {
+  await openEditor(app);
+  // Auto may finish between two polls, so the page records every progress bar that appears.
+  const progressLabels = await page.evaluateHandle(() => {
+    const labels = [];
+    const recordLabel = () => labels.push(document.querySelector('[role=progressbar]')?.ariaLabel);
+    new MutationObserver(recordLabel).observe(document.body, { childList: true, subtree: true });
+    return labels;
+  });
+
+  await app.pressControls('Auto');
+
+  await expect.poll(() => progressLabels.jsonValue()).toContain('Finding your subject…');
+});

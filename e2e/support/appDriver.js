@@ -50,6 +50,11 @@ export async function createAppDriver(page) {
     await getControl('Gallery').waitFor();
   }
 
+  async function waitForElement(locator) {
+    await locator.waitFor();
+    await waitUntilIdle(page);
+  }
+
   async function pressLocator(locator) {
     await (hasTouch ? locator.tap() : locator.click());
     await waitUntilIdle(page);
@@ -109,6 +114,7 @@ export async function createAppDriver(page) {
     getHeading,
     getSlider,
     launchApp,
+    waitForElement,
     pressControls,
     setSlider,
     pickFile,

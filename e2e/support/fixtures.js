@@ -17,7 +17,7 @@ function isConsoleViolation(message, allowedWarnings) {
   );
 }
 
-/** Returns an array that receives external requests, page errors, and console errors and warnings. */
+/** Returns an array that receives external requests, uncaught errors and console violations. */
 function collectViolations(page, { baseURL, allowedWarnings }) {
   const violations = [];
   page.on('pageerror', (error) => violations.push(`Page error: ${error.stack}`));

@@ -1,8 +1,7 @@
-// Steps from Home to each screen. Each `open…` function returns the driver of that screen's canvas.
+// Steps from Home to each screen. An `open…` function returns that screen's canvas driver.
 
 import { createCanvasDriver } from './canvasDriver.js';
 import { BACKGROUND_PHOTO, SUBJECT_CENTER, WALL_PHOTO, WALL_POINT } from './photos.js';
-import { waitUntilIdle } from './waitUntilIdle.js';
 
 export const LASSO_RADIUS = 90;
 const LASSO_POINT_COUNT = 12;
@@ -29,8 +28,7 @@ export function createPinch({ scale, center = SUBJECT_CENTER, target = center })
 
 export async function openCrop(app, photo = WALL_PHOTO) {
   await app.pickPhoto('Gallery', photo);
-  await app.getHeading('Crop').waitFor();
-  await waitUntilIdle(app.page);
+  await app.waitForElement(app.getHeading('Crop'));
   return createCanvasDriver(app, photo);
 }
 
@@ -69,8 +67,7 @@ export async function openBackground(app, photo = WALL_PHOTO) {
 
 export async function pickBackgroundPhoto(app, backgroundPhoto = BACKGROUND_PHOTO) {
   await app.pickPhoto('Gallery', backgroundPhoto);
-  await app.getControl('Reset position').waitFor();
-  await waitUntilIdle(app.page);
+  await app.waitForElement(app.getControl('Reset position'));
   return createCanvasDriver(app, backgroundPhoto);
 }
 

@@ -19,8 +19,7 @@ async function saveScreenshot(page, name) {
 
 async function traceSample(app, { filePath, size, lasso }) {
   await app.pickFile('Gallery', filePath);
-  await app.getHeading('Crop').waitFor();
-  await waitUntilIdle(app.page);
+  await app.waitForElement(app.getHeading('Crop'));
   await createCanvasDriver(app, size).drawStroke(lasso);
 }
 
