@@ -6,7 +6,7 @@ import { withResources } from './withResources.js';
 
 const TILE_SIZE = 256;
 /** Pixels that a tile shares with each neighbor, so that filters and mipmaps leave no seam. */
-const TILE_OVERLAP = 16;
+const TILE_OVERLAP = 8;
 
 function createTiles(bitmap) {
   const fullRect = getFullRect(bitmap);

@@ -3,14 +3,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_SUBJECT_TRANSFORM } from '../../constants/defaults.js';
-import { useObservable } from '../../hooks/useObservable.js';
+import { useSelector } from '../../hooks/useObservable.js';
 import { hasSameFields } from '../../utils/hasSameFields.js';
 import AppText from '../common/AppText.js';
 import PillButton from '../common/PillButton.js';
 
 export default function PlacementRow({ session }) {
   const { t } = useTranslation();
-  const transform = useObservable(session.state, 'subjectTransform');
+  const isAtDefault = useSelector(session.state, ({ subjectTransform }) =>
+    hasSameFields(subjectTransform, DEFAULT_SUBJECT_TRANSFORM),
+  );
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="secondaryText" isCompact style={styles.hint}>
@@ -20,7 +22,7 @@ export default function PlacementRow({ session }) {
         variant="panel"
         icon="locate-outline"
         label={t('background.resetPosition')}
-        disabled={hasSameFields(transform, DEFAULT_SUBJECT_TRANSFORM)}
+        disabled={isAtDefault}
         onPress={() => session.setSubjectTransform(DEFAULT_SUBJECT_TRANSFORM)}
       />
     </View>

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PHOTO_COLORS } from '../../constants/theme.js';
-import { useObservable } from '../../hooks/useObservable.js';
+import { useSelector } from '../../hooks/useObservable.js';
 import { FIT_CAMERA } from '../../utils/viewport.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
@@ -13,7 +13,7 @@ const NEXT_BACKDROP = { checkerboard: 'black', black: 'white', white: 'checkerbo
 
 export default function ViewControls({ camera, backdrop, onChangeBackdrop }) {
   const { t } = useTranslation();
-  const zoom = Math.round(useObservable(camera, 'zoom') * 10) / 10;
+  const zoom = useSelector(camera, (value) => Math.round(value.zoom * 10) / 10);
   return (
     <>
       <Touchable
