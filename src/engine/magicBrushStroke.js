@@ -7,7 +7,7 @@ import { splitIntoSlices } from './splitIntoSlices.js';
 import { createStrokeRegion } from './strokeRegion.js';
 import { createTileSet } from './tileSet.js';
 
-// Bounds the work per frame without Smart edges. Pixels farther away are erased when the stroke ends.
+// Bounds the work per frame without Smart edges. Farther pixels are erased when the stroke ends.
 const MAX_LIVE_RADIUS = 400;
 
 /** Adds the visible colors along `segment`, sampled at most 1 px apart, to the Set `seedColors`. */

@@ -87,7 +87,7 @@ export function createMaskDocument(image, initialMask) {
     revision++;
   }
 
-  /** Updates the colors of partly kept pixels. If abandoned, the next call covers the same rects. */
+  /** Updates the colors of partly kept pixels. If abandoned, the next call covers its rects. */
   function* decontaminateSubject() {
     const rects = contaminatedTiles.getRects();
     if (rects.length === 0) return;

@@ -45,7 +45,7 @@ export function createMaskEditor({ image, mask }) {
     closeStep();
   }
 
-  /** Runs the generator `refinement`, if any, and commits the step. A failed step is rolled back. */
+  /** Runs the generator `refinement`, if any, and commits the step. An error rolls it back. */
   function* completeStep(refinement) {
     try {
       if (refinement) yield* refinement;
