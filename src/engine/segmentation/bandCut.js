@@ -1,4 +1,5 @@
 import { getSquaredColorDistance } from './colorSampling.js';
+import { createDisjointSets, findRoot, mergeRoots } from './disjointSets.js';
 import { addEdge, createGraph } from './graph.js';
 import { findMinCut } from './minCut.js';
 import { processInSlices } from './slices.js';
@@ -10,54 +11,109 @@ const BASE_SMOOTHNESS = 0.15;
 const CONTRAST_SMOOTHNESS = 3;
 // Multiple of the band's mean squared contrast at which the added cost falls to a quarter.
 const CONTRAST_SCALE = 0.25;
-const FIXED_NEIGHBOR_COST = 1;
+// Cost of changing a node's label, per neighbor outside the band.
+const OUTER_NEIGHBOR_COST = 1;
+// An island or a hole of fewer pixels is a speck.
+const MIN_PART_AREA = 24;
 
 const NODES_PER_SLICE = 2000;
-const FORWARD_NEIGHBOR_COUNT = 4;
+const EDGES_PER_SLICE = 24000;
+// Right, down and the two lower diagonals.
+const DIRECTION_COUNT = 4;
 
 /**
  * Labels the nodes of a boundary band by a contrast-sensitive, 8-connected graph cut (Boykov and
- * Jolly, 2001). `scores` are the nodes' log odds of being subject. Returns 1 for subject nodes.
+ * Jolly, "Interactive Graph Cuts for Optimal Boundary and Region Segmentation", 2001). `scores` are
+ * the nodes' log odds of being subject. Returns 1 for subject nodes and 0 for the others.
  */
 export function* cutBand(band, scores, previousLabels) {
-  const { count, slots, nodeTable, tableWidth, colors, isOpaque } = band;
-  const graph = createGraph(count, FORWARD_NEIGHBOR_COUNT * count);
-  const squaredContrasts = new Float32Array(FORWARD_NEIGHBOR_COUNT * count);
-  const isDiagonal = new Uint8Array(FORWARD_NEIGHBOR_COUNT * count);
-  const terminalCapacities = new Int32Array(count);
+  const { graph, outerNeighborCounts, ...edges } = yield* connectBand(band);
+  const edgeCapacities = yield* getEdgeCapacities(graph, edges);
+  const terminalCapacities = new Int32Array(band.count);
+  yield* processInSlices(band.count, EDGES_PER_SLICE, (start, end) => {
+    for (let node = start; node < end; node++) {
+      const anchor = outerNeighborCounts[node] * OUTER_NEIGHBOR_COST;
+      terminalCapacities[node] =
+        CAPACITY_SCALE * (scores[node] + (previousLabels[node] ? anchor : -anchor));
+    }
+  });
+  const labels = yield* findMinCut(graph, terminalCapacities, edgeCapacities);
+  yield* removeSpecks(
+    graph,
+    labels,
+    outerNeighborCounts,
+    MIN_PART_AREA / (band.cellSize * band.cellSize),
+  );
+  return labels;
+}
+
+function* connectBand({ count, slots, nodeTable, tableWidth, colors, isOpaque }) {
+  const graph = createGraph(count, DIRECTION_COUNT * count);
+  const squaredContrasts = new Float32Array(DIRECTION_COUNT * count);
+  const isDiagonal = new Uint8Array(DIRECTION_COUNT * count);
+  const outerNeighborCounts = new Uint8Array(count).fill(2 * DIRECTION_COUNT);
   const slotOffsets = [1, tableWidth, tableWidth - 1, tableWidth + 1];
   let squaredContrastSum = 0;
-
   yield* processInSlices(count, NODES_PER_SLICE, (start, end) => {
     for (let node = start; node < end; node++) {
       const slot = slots[node];
-      let fixedNeighborCount = 0;
-      for (let direction = 0; direction < FORWARD_NEIGHBOR_COUNT; direction++) {
+      for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
         const neighbor = nodeTable[slot + slotOffsets[direction]] - 1;
-        if (nodeTable[slot - slotOffsets[direction]] === 0) fixedNeighborCount++;
-        if (neighbor < 0) {
-          fixedNeighborCount++;
-        } else if (isOpaque[node] && isOpaque[neighbor]) {
-          const edge = addEdge(graph, node, neighbor);
-          const squaredContrast = getSquaredColorDistance(colors, node, colors, neighbor);
-          squaredContrasts[edge] = squaredContrast;
-          squaredContrastSum += squaredContrast;
-          isDiagonal[edge] = direction >> 1;
-        }
+        if (neighbor < 0) continue;
+        outerNeighborCounts[node]--;
+        outerNeighborCounts[neighbor]--;
+        if (!isOpaque[node] || !isOpaque[neighbor]) continue;
+        const edge = addEdge(graph, node, neighbor);
+        const squaredContrast = getSquaredColorDistance(colors, node, colors, neighbor);
+        squaredContrasts[edge] = squaredContrast;
+        squaredContrastSum += squaredContrast;
+        if (direction > 1) isDiagonal[edge] = 1;
       }
-      const anchor = (previousLabels[node] ? 1 : -1) * fixedNeighborCount * FIXED_NEIGHBOR_COST;
-      terminalCapacities[node] = CAPACITY_SCALE * (scores[node] + anchor);
     }
   });
+  return { graph, outerNeighborCounts, squaredContrasts, squaredContrastSum, isDiagonal };
+}
 
-  const contrastScale = CONTRAST_SCALE * (1 + squaredContrastSum / graph.edgeCount);
-  const edgeCapacities = new Int32Array(graph.edgeCount);
-  yield* processInSlices(graph.edgeCount, 16 * NODES_PER_SLICE, (start, end) => {
+function* getEdgeCapacities({ edgeCount }, { squaredContrasts, squaredContrastSum, isDiagonal }) {
+  const contrastScale = CONTRAST_SCALE * (1 + squaredContrastSum / edgeCount);
+  const edgeCapacities = new Int32Array(edgeCount);
+  yield* processInSlices(edgeCount, EDGES_PER_SLICE, (start, end) => {
     for (let edge = start; edge < end; edge++) {
       const similarity = contrastScale / (contrastScale + squaredContrasts[edge]);
       const cost = BASE_SMOOTHNESS + CONTRAST_SMOOTHNESS * similarity * similarity;
       edgeCapacities[edge] = CAPACITY_SCALE * (isDiagonal[edge] ? Math.SQRT1_2 * cost : cost);
     }
   });
-  return yield* findMinCut(graph, terminalCapacities, edgeCapacities);
+  return edgeCapacities;
+}
+
+/** Inverts the labels of the small connected parts that do not continue outside the band. */
+function* removeSpecks(
+  { nodeCount, edgeCount, arcHeads },
+  labels,
+  outerNeighborCounts,
+  minNodeCount,
+) {
+  const parts = createDisjointSets(nodeCount);
+  yield* processInSlices(edgeCount, EDGES_PER_SLICE, (start, end) => {
+    for (let arc = 2 * start; arc < 2 * end; arc += 2) {
+      const first = arcHeads[arc];
+      const second = arcHeads[arc + 1];
+      if (labels[first] === labels[second])
+        mergeRoots(parts, findRoot(parts, first), findRoot(parts, second));
+    }
+  });
+  const smallPartNodes = [];
+  const continuingRoots = new Set();
+  yield* processInSlices(nodeCount, EDGES_PER_SLICE, (start, end) => {
+    for (let node = start; node < end; node++) {
+      const root = findRoot(parts, node);
+      if (-parts[root] >= minNodeCount) continue;
+      smallPartNodes.push(node);
+      if (outerNeighborCounts[node] > 0) continuingRoots.add(root);
+    }
+  });
+  for (const node of smallPartNodes) {
+    if (!continuingRoots.has(findRoot(parts, node))) labels[node] ^= 1;
+  }
 }

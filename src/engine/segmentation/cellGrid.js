@@ -17,7 +17,7 @@ export const ERASED = 3;
 
 export const MIN_KEPT_ALPHA = 128;
 
-const CELLS_PER_SLICE = 6000;
+const CELLS_PER_SLICE = 4000;
 
 export function getMaskKind(maskValue) {
   return maskValue < MIN_KEPT_ALPHA ? ERASED : UNKNOWN;

@@ -1,35 +1,39 @@
 import { findComponents } from './regionComponents.js';
 
-// A subject's outline has at least this multiple of the mean contrast, or this contrast in color
-// units. A cut through a flat or gradient area has neither.
-const MIN_RELATIVE_OUTLINE_CONTRAST = 1.2;
-const MIN_OUTLINE_CONTRAST = 10;
-// On a plain background even a small separate part, such as the dot of an i, belongs to the subject.
-const PLAIN_ISLAND_FACTOR = 0.02;
+// Mean dissimilarity along a part's outline. Below the first value the cut ran through a flat,
+// noisy or evenly textured area. Above the second even a small part, like the dot of an i, is real.
+const MIN_OUTLINE_DISSIMILARITY = 0.9;
+const DISTINCT_OUTLINE_DISSIMILARITY = 5;
+// Blended cells break a thin diagonal part into pieces. Regions up to this area link the pieces.
+const MAX_LINK_AREA = 4;
 
 /**
- * Clears the `labels` of each connected part of the subject that has no visible outline, or whose
- * area is below `minFraction` of the largest part.
+ * Clears the `labels` of each connected part of the subject that has no visible outline, or that is
+ * indistinct and smaller than `minFraction` of the largest part.
  */
-export function removeIslands({ regions, plainness }, labels, minFraction) {
-  const { count, graph, borderLengths, borderContrasts, meanContrast } = regions;
+export function removeIslands({ regions, dissimilarities }, labels, minFraction) {
+  const { count, areas, graph, borderLengths } = regions;
   const { arcHeads } = graph;
-  const { roots, componentAreas } = findComponents(
-    regions,
-    (edge) => labels[arcHeads[2 * edge]] && labels[arcHeads[2 * edge + 1]],
-  );
-  const minContrast = Math.min(MIN_OUTLINE_CONTRAST, MIN_RELATIVE_OUTLINE_CONTRAST * meanContrast);
-  const excessContrasts = new Float32Array(count);
+  const isLinking = (region) => labels[region] || areas[region] <= MAX_LINK_AREA;
+  const isJoined = (edge) => isLinking(arcHeads[2 * edge]) && isLinking(arcHeads[2 * edge + 1]);
+  const { roots, componentAreas } = findComponents(regions, isJoined);
+  const outlineLengths = new Float32Array(count);
+  const dissimilaritySums = new Float32Array(count);
   let maxArea = 0;
   for (let arc = 0; arc < 2 * graph.edgeCount; arc++) {
     if (!labels[arcHeads[arc]] || labels[arcHeads[arc ^ 1]]) continue;
     const root = roots[arcHeads[arc]];
-    excessContrasts[root] += borderLengths[arc >> 1] * (borderContrasts[arc >> 1] - minContrast);
+    outlineLengths[root] += borderLengths[arc >> 1];
+    dissimilaritySums[root] += borderLengths[arc >> 1] * dissimilarities[arc >> 1];
     maxArea = Math.max(maxArea, componentAreas[root]);
   }
-  const minArea = minFraction * Math.max(PLAIN_ISLAND_FACTOR, 1 - plainness) * maxArea;
   for (let region = 0; region < count; region++) {
     const root = roots[region];
-    if (componentAreas[root] < minArea || excessContrasts[root] < 0) labels[region] = 0;
+    if (outlineLengths[root] === 0) continue;
+    const dissimilarity = dissimilaritySums[root] / outlineLengths[root];
+    const minArea =
+      dissimilarity > DISTINCT_OUTLINE_DISSIMILARITY ? MAX_LINK_AREA : minFraction * maxArea;
+    if (dissimilarity < MIN_OUTLINE_DISSIMILARITY || componentAreas[root] < minArea)
+      labels[region] = 0;
   }
 }

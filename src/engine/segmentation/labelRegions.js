@@ -1,4 +1,5 @@
 import { diffuseValues } from './diffusion.js';
+import { fillHoles } from './holes.js';
 import { removeIslands } from './islands.js';
 import { findMinCut } from './minCut.js';
 import { getSigmoid, tabulateValues } from './numeric.js';
@@ -14,6 +15,8 @@ const SCORE_GAIN = 1.8;
 // Integer capacity of one cell with a score of 1.
 const CAPACITY_SCALE = 16;
 const KNOWN_BACKGROUND_CAPACITY = -1e8;
+// Area added to each region, in cells, so that the cut does not shorten thin parts.
+const THIN_PART_AREA = 3;
 
 /**
  * Returns 1 for each subject cell and 0 for the others, or null if there is no subject.
@@ -29,6 +32,7 @@ export function* labelRegions(regions, prior) {
   const { model } = prior;
   const scene = yield* analyzeScene(regions, model.paletteSize);
   if (!scene.isKnown.includes(1)) return null;
+  yield;
   let depthRatios = prior.getDepthRatios(null);
   let probabilities = getInitialProbabilities(scene, depthRatios);
   let scores = null;
@@ -45,6 +49,8 @@ export function* labelRegions(regions, prior) {
   }
   const labels = yield* cutRegions(scene, scores, model);
   removeIslands(scene, labels, model.minIslandFraction);
+  yield;
+  fillHoles(scene, labels, scores);
   yield;
   return labels.includes(1) ? getCellLabels(regions, labels) : null;
 }
@@ -69,14 +75,14 @@ function getProbabilities(scene, scores) {
   );
 }
 
-function cutRegions({ regions, isKnown, affinities }, scores, { smoothness, subjectBias }) {
+function cutRegions({ regions, isKnown, affinities }, scores, model) {
   const { count, graph, areas, unknownArea } = regions;
   const getTerminalCapacity = (region) =>
     isKnown[region]
       ? KNOWN_BACKGROUND_CAPACITY
-      : CAPACITY_SCALE * areas[region] * (scores[region] + subjectBias);
+      : CAPACITY_SCALE * (areas[region] + THIN_PART_AREA) * (scores[region] + model.subjectBias);
   // Scaling by the side length makes the balance of area and perimeter independent of resolution.
-  const edgeScale = CAPACITY_SCALE * smoothness * Math.sqrt(unknownArea);
+  const edgeScale = CAPACITY_SCALE * model.smoothness * Math.sqrt(unknownArea);
   return findMinCut(
     graph,
     tabulateValues(count, getTerminalCapacity, Int32Array),

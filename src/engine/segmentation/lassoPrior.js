@@ -31,7 +31,6 @@ export function createLassoPrior({ grid, regions, cropPath, source }) {
     return {
       frameProximity: (region) => Math.max(0, 1 - frameDistances[region] / (1.5 * firstMargin)),
       depthIfTracing: (region) => tracing * clamp(depthRatios[region] - 1, -0.4, 0.6),
-      tracing: () => tracing,
       centrality: (region) => depths[region] / inradius,
     };
   }

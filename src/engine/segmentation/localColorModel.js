@@ -4,7 +4,9 @@ import { CHANNEL_COUNT } from './colorSampling.js';
 const WINDOW_RADIUS = 3;
 // Variance of sensor and JPEG noise, in squared color units.
 const NOISE_VARIANCE = 30;
-const MAX_SCORE = 3;
+// Tuned on composites with exact outlines.
+const SCORE_GAIN = 2;
+const MAX_SCORE = 6;
 
 // Per class: cell count, one sum per channel, sum of squares.
 const MOMENT_COUNT = CHANNEL_COUNT + 2;
@@ -89,5 +91,6 @@ function fitDiscriminant(moments, coefficients, offset) {
     coefficients[offset + channel] = subject - background;
     coefficients[offset + CHANNEL_COUNT] += (background * background - subject * subject) / 2;
   }
-  for (let index = 0; index < COEFFICIENT_COUNT; index++) coefficients[offset + index] /= variance;
+  for (let index = 0; index < COEFFICIENT_COUNT; index++)
+    coefficients[offset + index] *= SCORE_GAIN / variance;
 }

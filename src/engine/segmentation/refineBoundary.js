@@ -5,12 +5,10 @@ import { createLabelMap, SUBJECT_LABEL } from './labelMap.js';
 import { createLocalColorModel } from './localColorModel.js';
 import { processInSlices } from './slices.js';
 
-const BAND_RADIUS = 2;
-const FIRST_RADIUS = 2;
+// Each level's cells are this many times smaller, which a band of two cells per side still covers.
 const LEVEL_RATIO = 3;
 // Log odds in favor of the previous level's label.
 const PREVIOUS_LABEL_WEIGHT = 0.2;
-const COLOR_WEIGHT = 2;
 const NODES_PER_SLICE = 2000;
 
 /**
@@ -23,8 +21,7 @@ export function* refineBoundary(image, grid, cellLabels) {
   const scoreColor = createLocalColorModel(grid, cellLabels);
   let points = yield* findGridBoundary(grid, cellLabels);
   for (const cellSize of getLevelCellSizes(grid.cellSize)) {
-    const radius = cellSize === grid.cellSize ? FIRST_RADIUS : BAND_RADIUS;
-    const band = yield* createBoundaryBand({ image, points, cellSize, radius });
+    const band = yield* createBoundaryBand({ image, points, cellSize });
     const { scores, previousLabels } = yield* scoreBand({ image, labelMap, band, scoreColor });
     const labels = yield* cutBand(band, scores, previousLabels);
     points = yield* paintBand({ image, labelMap, band, labels });
@@ -63,7 +60,7 @@ function* scoreBand({ image, labelMap, band, scoreColor }) {
       const x = lefts[node] + centerOffset < width ? lefts[node] + centerOffset : width - 1;
       const y = tops[node] + centerOffset < height ? tops[node] + centerOffset : height - 1;
       const label = labelMap[y * width + x];
-      const colorScore = isOpaque[node] ? COLOR_WEIGHT * scoreColor(x, y, colors, node) : 0;
+      const colorScore = isOpaque[node] ? scoreColor(x, y, colors, node) : 0;
       previousLabels[node] = label;
       scores[node] = colorScore + (label ? PREVIOUS_LABEL_WEIGHT : -PREVIOUS_LABEL_WEIGHT);
     }

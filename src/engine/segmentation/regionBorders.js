@@ -7,29 +7,34 @@ const CONTRAST_WEIGHT = 0.6;
 const COLOR_DISTANCE_WEIGHT = 0.28;
 const TEXTURE_WEIGHT = 0.15;
 // Weight of the slowly decaying part of the affinity, which keeps strong edges from being free.
-const AFFINITY_TAIL = 0.04;
+const AFFINITY_TAIL = 0.03;
+// Contrast of gradients and soft shadows, as a multiple of the mean.
+const SHADING_CONTRAST = 0.9;
+// Affinity added on a plain backdrop where there is no contrast at all, and so no outline.
+const FLAT_AFFINITY = 3;
 
-// A path across borders that are less dissimilar than this has no geodesic length.
+// Dissimilarity up to this value adds no geodesic length.
 const FREE_DISSIMILARITY = 0.7;
-// Length that crossing any border adds, on a cluttered and on a plain background.
-const CLUTTERED_STEP_LENGTH = 0.1;
-const PLAIN_STEP_LENGTH = 0.02;
+// Length that crossing any border adds.
+const STEP_LENGTH = 0.08;
 // Integer geodesic length of one unit of dissimilarity.
 export const GEODESIC_SCALE = 64;
 
 // Mean border contrast of known background, in color units, at which it counts as half plain.
-const PLAIN_CONTRAST = 5;
+const PLAIN_CONTRAST = 5.5;
 const MAX_COUNTED_CONTRAST = 20;
 
 /**
- * Weighs the borders between regions. Returns, per edge, `affinities` (the cost of separating the
- * two regions) and `geodesicLengths`, and the `plainness` of the known background from 0 to 1.
+ * Weighs the borders between regions. Returns the `plainness` of the known background, from 0 to 1,
+ * and per edge `dissimilarities`, `affinities` (the cost of separating the two regions),
+ * `barrierHeights` (0 across shading) and `geodesicLengths`.
  */
 export function weighBorders(regions) {
   const { graph, colors, textures, borderLengths, borderContrasts, meanContrast } = regions;
   const { edgeCount, arcHeads } = graph;
   const plainness = measurePlainness(regions);
-  const stepLength = plainness * PLAIN_STEP_LENGTH + (1 - plainness) * CLUTTERED_STEP_LENGTH;
+  const barrierHeights = new Int32Array(edgeCount);
+  const dissimilarities = new Float32Array(edgeCount);
   const affinities = new Float32Array(edgeCount);
   const geodesicLengths = new Int32Array(edgeCount);
   for (let edge = 0; edge < edgeCount; edge++) {
@@ -40,12 +45,17 @@ export function weighBorders(regions) {
       (CONTRAST_WEIGHT * borderContrasts[edge] + COLOR_DISTANCE_WEIGHT * colorDistance) /
       (meanContrast + TEXTURE_WEIGHT * (textures[first] + textures[second]));
     const similarity = 1 / (1 + dissimilarity * dissimilarity);
+    const relativeContrast = borderContrasts[edge] / meanContrast;
+    const flatness = plainness * Math.max(0, 1 - relativeContrast / SHADING_CONTRAST);
+    dissimilarities[edge] = dissimilarity;
     affinities[edge] =
-      borderLengths[edge] * (similarity * similarity + AFFINITY_TAIL * Math.sqrt(similarity));
+      borderLengths[edge] *
+      (similarity * similarity + AFFINITY_TAIL * Math.sqrt(similarity) + FLAT_AFFINITY * flatness);
+    barrierHeights[edge] = GEODESIC_SCALE * Math.max(0, relativeContrast - SHADING_CONTRAST);
     geodesicLengths[edge] =
-      GEODESIC_SCALE * (stepLength + Math.max(0, dissimilarity - FREE_DISSIMILARITY));
+      GEODESIC_SCALE * (STEP_LENGTH + Math.max(0, dissimilarity - FREE_DISSIMILARITY));
   }
-  return { affinities, geodesicLengths, plainness };
+  return { dissimilarities, affinities, barrierHeights, geodesicLengths, plainness };
 }
 
 function measurePlainness({ graph, kinds, borderLengths, borderContrasts }) {

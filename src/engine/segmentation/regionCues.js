@@ -9,16 +9,18 @@ import { assignPaletteEntries } from './colorPalette.js';
 import { diffuseValues } from './diffusion.js';
 import { computeGeodesicDistances } from './geodesicDistances.js';
 import { getSigmoid, saturateValue, tabulateValues } from './numeric.js';
+import { measureHueMatches, measureLineStrengths } from './plainBackdrop.js';
 import { GEODESIC_SCALE, weighBorders } from './regionBorders.js';
 
 // Local color histograms per side of the unknown area.
 const LOCAL_HISTOGRAM_DENSITY = 4;
-const ISOLATION_MIDPOINT = 0.75 * GEODESIC_SCALE;
+const MIN_HISTOGRAM_SPACING = 8;
+const DISTANCE_MIDPOINT = 0.75 * GEODESIC_SCALE;
 const COLOR_FIDELITY = 0.01;
 const NEIGHBORHOOD_FIDELITY = 0.001;
 const SURE_SUBJECT_PROBABILITY = 0.85;
-// In clutter, the initial probability of a deep region that no edge isolates from the background.
-const UNISOLATED_PROBABILITY = 0.6;
+// In clutter, the initial probability of a deep region is at least this.
+const MIN_DEEP_PROBABILITY = 0.6;
 
 /** Computes what does not depend on the labels. The result is the `scene` of the functions below. */
 export function* analyzeScene(regions, paletteSize) {
@@ -28,35 +30,39 @@ export function* analyzeScene(regions, paletteSize) {
   yield;
   const isKnown = tabulateValues(count, (region) => kinds[region] !== UNKNOWN, Uint8Array);
   const backgroundDistances = computeGeodesicDistances(graph, borders.geodesicLengths, isKnown);
-  const isolations = tabulateValues(count, (region) =>
-    saturateValue(backgroundDistances[region], ISOLATION_MIDPOINT),
-  );
-  const globalLayout = createGlobalLayout(regions);
-  const localLayout = createLocalLayout(
-    regions,
-    Math.max(2, Math.sqrt(unknownArea) / LOCAL_HISTOGRAM_DENSITY),
-  );
+  const barriers = computeGeodesicDistances(graph, borders.barrierHeights, isKnown);
+  const saturateDistances = (distances) =>
+    tabulateValues(count, (region) => saturateValue(distances[region], DISTANCE_MIDPOINT));
   yield;
+  const histogramSpacing = Math.max(
+    MIN_HISTOGRAM_SPACING,
+    Math.sqrt(unknownArea) / LOCAL_HISTOGRAM_DENSITY,
+  );
   return {
+    ...borders,
     regions,
     palette,
-    ...borders,
     isKnown,
     backgroundDistances,
-    isolations,
-    globalLayout,
-    localLayout,
+    // From 0 to 1: how far a region is from the known background, and how firmly edges cut it off.
+    remoteness: saturateDistances(backgroundDistances),
+    isolations: saturateDistances(barriers),
+    hueMatches: measureHueMatches(regions, isKnown),
+    lineStrengths: measureLineStrengths(regions),
+    globalLayout: createGlobalLayout(regions),
+    localLayout: createLocalLayout(regions, histogramSpacing),
   };
 }
 
-/** Guesses that the subject is what lies deep and behind an edge. */
-export function getInitialProbabilities({ isKnown, isolations, plainness }, depthRatios) {
-  const floor = UNISOLATED_PROBABILITY * (1 - plainness);
-  return tabulateValues(isKnown.length, (region) =>
-    isKnown[region]
-      ? 0
-      : Math.min(1, depthRatios[region]) * (floor + (1 - floor) * isolations[region]),
-  );
+/** Guesses that the subject is what lies deep and, on a plain backdrop, behind an edge. */
+export function getInitialProbabilities(scene, depthRatios) {
+  const { isKnown, isolations, remoteness, plainness } = scene;
+  return tabulateValues(isKnown.length, (region) => {
+    if (isKnown[region]) return 0;
+    const ifCluttered = MIN_DEEP_PROBABILITY + (1 - MIN_DEEP_PROBABILITY) * remoteness[region];
+    const ifDeep = plainness * isolations[region] + (1 - plainness) * ifCluttered;
+    return Math.min(1, depthRatios[region]) * ifDeep;
+  });
 }
 
 /**
@@ -64,7 +70,7 @@ export function getInitialProbabilities({ isKnown, isolations, plainness }, dept
  * is a region's distance from the gesture divided by the expected distance of the subject.
  */
 export function* computeSharedCues(scene, probabilities, depthRatios) {
-  const { regions, isolations, plainness } = scene;
+  const { regions, remoteness, isolations, hueMatches, lineStrengths, plainness } = scene;
   const { count, textures, meanContrast } = regions;
   const colorCues = yield* computeColorCues(scene, probabilities);
   const neighborCues = yield* computeNeighborCues(scene, probabilities);
@@ -75,9 +81,11 @@ export function* computeSharedCues(scene, probabilities, depthRatios) {
     ...colorCues,
     ...neighborCues,
     bias: () => 1,
+    remotenessIfCluttered: (region) => remoteness[region] * (1 - plainness),
+    backdropHue: (region) => hueMatches[region],
+    lineIfPlain: (region) => lineStrengths[region] * isolations[region] * plainness,
     plainness: () => plainness,
     isolation: (region) => isolations[region],
-    isolationIfPlain: (region) => isolations[region] * plainness,
     textureIfCluttered: (region) =>
       saturateValue(textures[region], meanContrast / 2) * (1 - plainness),
     shallowDepth: (region) => Math.max(0, 0.8 - depthRatios[region]),
