@@ -3,7 +3,7 @@
 
 import { createRunFinder } from '../maskWords.js';
 import { expandRect, getFullRect, intersectRects } from '../rect.js';
-import { processInSlices } from '../segmentation/slices.js';
+import { processInSlices } from '../slices.js';
 import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
 import { dilateCells, poolCells } from './sparseGrid.js';

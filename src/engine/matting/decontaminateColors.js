@@ -1,7 +1,7 @@
 import { getPixelWords } from '../bitmap.js';
 import { createRunFinder } from '../maskWords.js';
 import { expandRect } from '../rect.js';
-import { processInSlices } from '../segmentation/slices.js';
+import { processInSlices } from '../slices.js';
 import { createTileSet } from '../tileSet.js';
 import { estimateForeground } from './foregroundColor.js';
 import { appendIndex, createIndexList, getIndexes } from './indexList.js';

@@ -1,4 +1,4 @@
-import { processInSlices } from '../segmentation/slices.js';
+import { processInSlices } from '../slices.js';
 
 // A slice takes about 5 ms on Hermes.
 const CELLS_PER_SLICE = 200;

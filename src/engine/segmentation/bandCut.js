@@ -1,8 +1,8 @@
+import { processInSlices } from '../slices.js';
 import { getSquaredColorDistance } from './colorSampling.js';
 import { createDisjointSets, findRoot, mergeRoots } from './disjointSets.js';
 import { addEdge, createGraph } from './graph.js';
 import { findMinCut } from './minCut.js';
-import { processInSlices } from './slices.js';
 
 // Integer capacity of one unit of log odds.
 const CAPACITY_SCALE = 32;

@@ -1,5 +1,5 @@
+import { processInSlices } from '../slices.js';
 import { CHANNEL_COUNT, createCellSampler } from './colorSampling.js';
-import { processInSlices } from './slices.js';
 
 const BAND_RADIUS = 2;
 const NODES_PER_SLICE = 3000;

@@ -2,8 +2,8 @@
 // colors }`. Cell (0, 0) starts at pixel (left, top). The outermost cells are VOID padding, so
 // every other cell has eight neighbors.
 
+import { processInSlices } from '../slices.js';
 import { CHANNEL_COUNT, createCellSampler } from './colorSampling.js';
-import { processInSlices } from './slices.js';
 
 // Values of `kinds`.
 /** Transparent or irrelevant: gives no evidence. */

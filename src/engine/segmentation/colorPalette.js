@@ -1,5 +1,5 @@
+import { processInSlices } from '../slices.js';
 import { CHANNEL_COUNT, getSquaredColorDistance } from './colorSampling.js';
-import { processInSlices } from './slices.js';
 
 export const ENTRIES_PER_REGION = 3;
 

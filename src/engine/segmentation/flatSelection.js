@@ -1,5 +1,5 @@
 import { getPixelWords } from '../bitmap.js';
-import { processInSlices } from './slices.js';
+import { processInSlices } from '../slices.js';
 import { CENTER_LINE_RADIUS, tracePathRegion, visitRegionSpans } from './strokePath.js';
 
 // A stroke over a photo crosses more distinct colors than this.

@@ -1,11 +1,11 @@
+import { processInSlices } from '../slices.js';
 import { cutBand } from './bandCut.js';
 import { createBoundaryBand } from './boundaryBand.js';
 import { processRows, VOID } from './cellGrid.js';
 import { createLabelMap, SUBJECT_LABEL } from './labelMap.js';
 import { createLocalColorModel } from './localColorModel.js';
-import { processInSlices } from './slices.js';
 
-// Each level's cells are this many times smaller, which a band of two cells per side still covers.
+// Each level's cells are at most this many times smaller, so its band covers the previous error.
 const LEVEL_RATIO = 3;
 // Log odds in favor of the previous level's label.
 const PREVIOUS_LABEL_WEIGHT = 0.2;

@@ -1,9 +1,9 @@
 import { createRunFinder } from '../maskWords.js';
+import { processInSlices } from '../slices.js';
 import { isSelectionFlat } from './flatSelection.js';
 import { labelRegions } from './labelRegions.js';
 import { refineBoundary } from './refineBoundary.js';
 import { createRegions } from './regions.js';
-import { processInSlices } from './slices.js';
 import { createStrokeGrid } from './strokeGrid.js';
 import { SURE_CORE_RATIO, tracePathRegion, visitRegionSpans } from './strokePath.js';
 import { createStrokePrior } from './strokePrior.js';

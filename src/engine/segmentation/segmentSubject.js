@@ -4,9 +4,9 @@ import { createFramePrior, markFrameBackground } from './framePrior.js';
 import { labelRegions } from './labelRegions.js';
 import { createLassoPrior } from './lassoPrior.js';
 import { sumValues } from './numeric.js';
+import { reportProgress } from './progress.js';
 import { refineBoundary } from './refineBoundary.js';
 import { createRegions } from './regions.js';
-import { reportProgress } from './slices.js';
 
 const TARGET_REGION_COUNT = 3600;
 const MIN_REGION_AREA = 6;

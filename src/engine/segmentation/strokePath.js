@@ -1,5 +1,5 @@
+import { processInSlices } from '../slices.js';
 import { createStrokeRegion } from '../strokeRegion.js';
-import { processInSlices } from './slices.js';
 
 /** With Smart edges, matches within this fraction of the brush radius are never restored. */
 export const SURE_CORE_RATIO = 0.4;

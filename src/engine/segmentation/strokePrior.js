@@ -1,8 +1,8 @@
 import { clamp } from '../../utils/clamp.js';
+import { processInSlices } from '../slices.js';
 import { getCrossProduct } from './convexHull.js';
 import { STROKE_MODEL } from './models.js';
 import { sumValues, tabulateValues } from './numeric.js';
-import { processInSlices } from './slices.js';
 
 // Expected distance from the sure core to the subject, in brush radii.
 const MARGIN_PER_RADIUS = 0.8;

@@ -1,7 +1,7 @@
+import { processInSlices } from '../slices.js';
 import { processCells, processRows, VOID } from './cellGrid.js';
 import { getSquaredColorDistance } from './colorSampling.js';
 import { createDisjointSets, findRoot, mergeRoots } from './disjointSets.js';
-import { processInSlices } from './slices.js';
 
 const LEVELS_PER_UNIT = 2;
 const LEVEL_COUNT = 512;

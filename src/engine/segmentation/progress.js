@@ -1,14 +1,3 @@
-// Helpers for generators that yield between short slices of work.
-
-/** Calls `processRange(start, end)` over [0, count) and yields after each `sliceSize` items. */
-export function* processInSlices(count, sliceSize, processRange) {
-  const step = Math.max(1, Math.floor(sliceSize));
-  for (let start = 0; start < count; start += step) {
-    processRange(start, Math.min(count, start + step));
-    yield;
-  }
-}
-
 // The slice count of a stage is unknown, so each slice covers this fraction of the remainder.
 const PROGRESS_STEP = 0.06;
 
