@@ -1,24 +1,23 @@
-import { filterPairsByCell, poolPairValues } from './boundaryPairs.js';
+// Bounds the work of one refinement, which the next edit waits for. The unit is the work for one
+// boundary pair in a narrow band, about 15 µs on Hermes.
 
-// About 20 times the outline of a solid subject at working size. A tap that spreads through grass
-// or gravel can have ten times as many pairs.
-const MAX_PAIR_COUNT = 100_000;
+const WORK_BUDGET = 45_000;
 
 /**
- * Bounds the work of a refinement. Returns `boundary` without its most speckled areas if it has
- * more than MAX_PAIR_COUNT pairs.
+ * About six times the outline of a solid subject at working size. A tap that spreads through grass
+ * or gravel can have 25 times as many pairs; the rest of its boundary stays binary.
  */
-export function* limitBoundaryLength({ grid }, boundary) {
-  if (boundary.keptIndexes.length <= MAX_PAIR_COUNT) return boundary;
-  const { cells, pairCounts, sums: densities } = yield* poolPairValues(grid, boundary, () => 1);
-  cells.sort((first, second) => densities[first] - densities[second] || first - second);
-  const isIncluded = new Uint8Array(grid.cellCount);
-  let pairCount = 0;
-  for (const cell of cells) {
-    pairCount += pairCounts[cell];
-    if (pairCount > MAX_PAIR_COUNT) break;
-    isIncluded[cell] = 1;
-  }
-  yield;
-  return yield* filterPairsByCell(grid, boundary, (cell) => isIncluded[cell] === 1);
+export const MAX_PAIR_COUNT = 32_000;
+
+// The extra work of the full band and the color model. It stops growing once the band fills a cell.
+const WIDE_WORK_PER_PAIR = 2;
+const MAX_WIDE_WORK_PER_CELL = 70;
+
+/** Returns those of `softCells`, from the end, whose full band would exceed the budget. */
+export function findCellsOverBudget(boundary, softCells, pairCounts) {
+  let work = boundary.keptIndexes.length;
+  return softCells.filter((cell) => {
+    work += Math.min(WIDE_WORK_PER_PAIR * pairCounts[cell], MAX_WIDE_WORK_PER_CELL);
+    return work > WORK_BUDGET;
+  });
 }

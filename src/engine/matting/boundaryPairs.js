@@ -1,17 +1,15 @@
 // A boundary is `{ selectedIndexes, keptIndexes }`: parallel arrays of the pixel indexes of each
 // newly selected pixel and a kept pixel that shares a side with it.
 
-import { createRunFinder } from '../maskWords.js';
-import { expandRect, getFullRect, intersectRects } from '../rect.js';
 import { processInSlices } from '../slices.js';
 import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
+import { processCells } from './processItems.js';
 import { dilateCells, poolCells } from './sparseGrid.js';
 
 // The weight of a neighboring cell in the statistics of a stretch of boundary.
 const NEIGHBOR_DECAY = 0.25;
 
-const ROWS_PER_SLICE = 16;
 const PAIRS_PER_SLICE = 1500;
 
 /** Returns how many times `step` (±1 or ±width) can be added to `index` within the image. */
@@ -65,11 +63,12 @@ export function* filterPairsByCell(grid, boundary, isIncluded) {
   return { selectedIndexes: getIndexes(selectedList), keptIndexes: getIndexes(keptList) };
 }
 
-/** Returns the boundary of the selection in `bounds`. Transparent pixels are on neither side. */
-export function* findBoundaryPairs(scene, bounds) {
-  const { width, pixels, mask, previousMask } = scene;
-  const { left, top, right, bottom } = intersectRects(expandRect(bounds, 1), getFullRect(scene));
-  const findRunEnd = createRunFinder(mask);
+/**
+ * Returns the boundary of the selection in `cells`, in their order, and skips the remaining cells
+ * once it has `maxPairCount` pairs. Transparent pixels are on neither side.
+ */
+export function* findBoundaryPairs(scene, cells, maxPairCount) {
+  const { width, height, pixels, mask, previousMask, grid } = scene;
   const selectedList = createIndexList();
   const keptList = createIndexList();
 
@@ -82,40 +81,25 @@ export function* findBoundaryPairs(scene, bounds) {
     appendIndex(keptList, firstIndex + secondIndex - erasedIndex);
   }
 
-  /** Returns the columns at which the row's erased runs start and end, then Infinity. */
-  function addHorizontalPairs(rowStart) {
-    const transitions = [];
-    let isErased = false;
-    for (let x = left; x < right; x = findRunEnd(rowStart + x, rowStart + right) - rowStart) {
-      if ((mask[rowStart + x] === 0) === isErased) continue;
-      isErased = !isErased;
-      transitions.push(x);
-      if (x > left) addPair(rowStart + x - 1, rowStart + x);
-    }
-    if (isErased) transitions.push(right);
-    transitions.push(Infinity);
-    return transitions;
-  }
-
-  /** In the merged transitions of two rows, each odd one starts a span where the rows differ. */
-  function addVerticalPairs(rowStart, upper, lower) {
-    let upperIndex = 0;
-    let lowerIndex = 0;
-    const takeTransition = () =>
-      upper[upperIndex] < lower[lowerIndex] ? upper[upperIndex++] : lower[lowerIndex++];
-    for (let start = takeTransition(); start < Infinity; start = takeTransition()) {
-      const end = takeTransition();
-      for (let x = start; x < end; x++) addPair(rowStart + x - width, rowStart + x);
+  /** Adds the pairs that the pixels of a rect form with their right and lower neighbors. */
+  function addPairsInRect({ left, top, right, bottom }) {
+    for (let y = top; y < bottom; y++) {
+      const lastIndexOfRow = (y + 1) * width - 1;
+      const hasLowerRow = y < height - 1;
+      const end = y * width + right;
+      let isErased = mask[y * width + left] === 0;
+      for (let index = y * width + left; index < end; index++) {
+        if (hasLowerRow && (mask[index + width] === 0) !== isErased) addPair(index, index + width);
+        if (index < lastIndexOfRow && (mask[index + 1] === 0) !== isErased) {
+          addPair(index, index + 1);
+          isErased = !isErased;
+        }
+      }
     }
   }
 
-  let upperTransitions = null;
-  yield* processInSlices(bottom - top, ROWS_PER_SLICE, (startRow, endRow) => {
-    for (let y = top + startRow; y < top + endRow; y++) {
-      const transitions = addHorizontalPairs(y * width);
-      if (upperTransitions) addVerticalPairs(y * width, upperTransitions, transitions);
-      upperTransitions = transitions;
-    }
+  yield* processCells(cells, (cell) => {
+    if (keptList.count < maxPairCount) addPairsInRect(grid.getCellRect(cell));
   });
   return { selectedIndexes: getIndexes(selectedList), keptIndexes: getIndexes(keptList) };
 }

@@ -45,8 +45,12 @@ function isOutlinePair(scene, selectedIndex, keptIndex) {
 export function* measureBoundaryShape(scene, boundary, cells) {
   const { pixels, grid } = scene;
   const sums = new Float64Array(grid.cellCount * CHANNEL_COUNT);
+  const isMeasured = new Uint8Array(grid.cellCount);
+  for (const cell of cells) isMeasured[cell] = 1;
   yield* processPairs(boundary, (selectedIndex, keptIndex) => {
-    const offset = grid.getCell(keptIndex) * CHANNEL_COUNT;
+    const cell = grid.getCell(keptIndex);
+    if (isMeasured[cell] === 0) return;
+    const offset = cell * CHANNEL_COUNT;
     const squaredStep = getSquaredDistance(pixels[selectedIndex], pixels[keptIndex]);
     sums[offset + PAIR_CHANNEL]++;
     sums[offset + STEP_CHANNEL] += Math.sqrt(squaredStep);

@@ -2,11 +2,11 @@ import { measureBoundaryShape } from './boundaryShape.js';
 import { scaleVector } from './colorAlgebra.js';
 import { measureSideColors } from './colorStatistics.js';
 import { fitDiscriminant } from './discriminant.js';
-import { MAX_DEPTH } from './edgeBand.js';
+import { MAX_DEPTH, processBandPixels } from './edgeBand.js';
 import { createGridLookup } from './gridInterpolation.js';
 import { getLinearStep } from './linearStep.js';
 import { getModelConfidence } from './modelConfidence.js';
-import { processCells, processPixels } from './processItems.js';
+import { processCells } from './processItems.js';
 import { dilateCells } from './sparseGrid.js';
 
 // Per cell: three color weights, the bias and two confidences. The first four are premultiplied by
@@ -23,21 +23,19 @@ const LIMIT_CHANGE = 0.25;
 const CHANGE_PER_DEPTH = 0.03;
 
 /**
- * Returns `getModel(index)`: the color model that recovers hair and fur at a pixel, or null. Alpha
- * is locally a linear function of color (Levin, Lischinski and Weiss, 2008), so it can be fitted on
- * a coarse grid and interpolated.
+ * Returns the color model that recovers hair and fur: the band's `cells` that it reaches, and
+ * `getModel(index)` for a pixel, which may be null. Alpha is locally a linear function of color
+ * (Levin, Lischinski and Weiss, 2008), so it can be fitted on a coarse grid and interpolated.
  */
 export function* fitColorModel(scene, boundary, band) {
   const { grid } = scene;
-  const softCells = band.cells.filter((cell) => !band.isSharpCell(cell));
+  const softCells = band.cells.filter((cell) => band.isNarrowCell[cell] === 0);
   const cells = yield* dilateCells(grid, softCells);
   const { getForeground, getBackground } = yield* measureSideColors(scene, band, cells);
   const getShape = yield* measureBoundaryShape(scene, boundary, cells);
   const models = new Float32Array(grid.cellCount * CHANNEL_COUNT);
-  const isNearModel = new Uint8Array(grid.cellCount);
   yield* processCells(cells, (cell) => {
-    isNearModel[cell] = 1;
-    if (band.isSharpCell(cell)) return;
+    if (band.isNarrowCell[cell] === 1) return;
     const foreground = getForeground(cell);
     const background = getBackground(cell);
     const shape = getShape(cell);
@@ -48,8 +46,10 @@ export function* fitColorModel(scene, boundary, band) {
     const bias = discriminant.bias * (kept + selected);
     models.set([red, green, blue, bias, kept, selected], cell * CHANNEL_COUNT);
   });
-  const getModel = createGridLookup(grid, models, readModel);
-  return (index) => (isNearModel[grid.getCell(index)] === 1 ? getModel(index) : null);
+  return {
+    cells: cells.filter((cell) => band.isBandCell[cell] === 1),
+    getModel: createGridLookup(grid, models, readModel),
+  };
 }
 
 function readModel(channels) {
@@ -75,8 +75,10 @@ function limitChange(alpha, depth) {
 }
 
 /** Moves the mask toward the color model's estimate as far as the model is trusted. */
-export function* applyColorModel({ pixels, mask }, { indexes, depths }, getModel) {
-  yield* processPixels(indexes, (index) => {
+export function* applyColorModel(scene, band, { cells, getModel }) {
+  const { pixels, mask } = scene;
+  const { depths } = band;
+  yield* processBandPixels(scene, band, cells, (index) => {
     const model = getModel(index);
     if (model === null) return;
     const pixel = pixels[index];

@@ -48,7 +48,7 @@ function* sumMoments({ width, pixels, mask, grid }, band, { cells, maskValue, de
     let greenGreen = 0;
     let greenBlue = 0;
     let blueBlue = 0;
-    const rowStep = band.pixelCounts[cell] > 0 ? 1 : FAR_ROW_STEP;
+    const rowStep = band.isBandCell[cell] === 1 ? 1 : FAR_ROW_STEP;
     for (let y = top; y < bottom; y += rowStep) {
       const rowEnd = y * width + right;
       for (

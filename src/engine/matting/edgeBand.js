@@ -1,14 +1,14 @@
 import { processPairs } from './boundaryPairs.js';
-import { appendIndex, createIndexList, getIndexes } from './indexList.js';
+import { appendIndex, createIndexList } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
-import { processPixels } from './processItems.js';
+import { processItems, processPixels } from './processItems.js';
 
 // Depth is the Euclidean distance to a pixel across the boundary, in fifths of a pixel.
 export const DEPTH_PER_PIXEL = 5;
 export const MAX_DEPTH = 8 * DEPTH_PER_PIXEL;
 
-/** The band stops growing at this depth along a sharp edge. */
-export const SHARP_DEPTH = 3 * DEPTH_PER_PIXEL;
+// The band stops growing at this depth in a narrow cell.
+const NARROW_DEPTH = 3 * DEPTH_PER_PIXEL;
 
 // An offset holds the columns and rows between two pixels in one byte. Offset 0 marks an
 // unreached pixel; like every offset beyond the band, it has the depth MAX_DEPTH + 1.
@@ -24,22 +24,16 @@ const DEPTHS_BY_OFFSET = Uint8Array.from({ length: 256 }, (_, offset) => {
 // The search completes one strip of rows at a time, which keeps it and later passes in the cache.
 const ROWS_PER_STRIP = 64;
 const PIXELS_PER_SLICE = 6000;
+const BAND_CELLS_PER_SLICE = 25;
 
 /** Returns `searchFrom(seedIndexes)`, which spreads the seeds' offsets and adds to `band`. */
-function createOffsetSearch({ width, height, pixels, mask, grid }, band, { offsets, isSharpCell }) {
-  const { pixelList, cells, pixelCounts, depths } = band;
-  const { getCell } = grid;
+function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets) {
+  const { cells, isBandCell, isNarrowCell, depths } = band;
+  const { getCellAt } = grid;
   const queue = createIndexList();
-
-  function addPixel(index) {
-    const cell = getCell(index);
-    if (pixelCounts[cell]++ === 0) cells.push(cell);
-    appendIndex(pixelList, index);
-  }
 
   function updatePixel(index, offset, sign) {
     if ((mask[index] === 0 ? -1 : 1) !== sign || pixels[index] < MIN_VISIBLE_PIXEL) return;
-    if (offsets[index] === 0) addPixel(index);
     offsets[index] = offset;
     depths[index] = sign * DEPTHS_BY_OFFSET[offset];
     appendIndex(queue, index);
@@ -49,11 +43,16 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, { offse
     const end = start + PIXELS_PER_SLICE;
     for (let position = start; position < end && position < queue.count; position++) {
       const index = queue.items[position];
-      const depth = depths[index];
-      const sign = depth > 0 ? 1 : -1;
-      if (sign * depth >= SHARP_DEPTH && isSharpCell(getCell(index))) continue;
       const y = (index / width) | 0;
       const x = index - y * width;
+      const cell = getCellAt(x, y);
+      if (isBandCell[cell] === 0) {
+        isBandCell[cell] = 1;
+        cells.push(cell);
+      }
+      const depth = depths[index];
+      const sign = depth > 0 ? 1 : -1;
+      if (sign * depth >= NARROW_DEPTH && isNarrowCell[cell] === 1) continue;
       const columnOffset = offsets[index] + COLUMN_OFFSET;
       const columnDepth = DEPTHS_BY_OFFSET[columnOffset];
       if (x > 0 && columnDepth < DEPTHS_BY_OFFSET[offsets[index - 1]]) {
@@ -75,10 +74,7 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, { offse
 
   return function* searchFrom(seedIndexes) {
     queue.count = 0;
-    yield* processPixels(seedIndexes, (index) => {
-      addPixel(index);
-      appendIndex(queue, index);
-    });
+    yield* processPixels(seedIndexes, (index) => appendIndex(queue, index));
     for (let start = 0; start < queue.count; start += PIXELS_PER_SLICE) {
       spreadOffsets(start);
       yield;
@@ -88,11 +84,11 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, { offse
 
 /**
  * Finds the visible pixels within MAX_DEPTH of `boundary` by propagating offsets (Danielsson, 1980)
- * breadth first. Returns their `indexes`, of which `boundaryIndexes` touch the boundary, the grid
- * `cells` that hold them with their `pixelCounts`, and `depths` for the whole image: positive on
+ * breadth first. Returns the `boundaryIndexes` of those that touch the boundary, the grid `cells`
+ * that hold the band, also as the flags `isBandCell`, and `depths` for the whole image: positive on
  * the kept side, negative on the erased side and 0 outside the band.
  */
-export function* findEdgeBand(scene, boundary, isSharpCell) {
+export function* findEdgeBand(scene, boundary, isNarrowCell) {
   const depths = new Int8Array(scene.mask.length);
   const offsets = new Uint8Array(scene.mask.length);
   const stripSize = ROWS_PER_STRIP * scene.width;
@@ -109,18 +105,24 @@ export function* findEdgeBand(scene, boundary, isSharpCell) {
     addBoundaryPixel(selectedIndex, offset, -DEPTH_PER_PIXEL);
     addBoundaryPixel(keptIndex, offset, DEPTH_PER_PIXEL);
   });
-  const pixelCounts = new Uint16Array(scene.grid.cellCount);
-  const band = { pixelList: createIndexList(), cells: [], pixelCounts, depths };
-  const searchFrom = createOffsetSearch(scene, band, { offsets, isSharpCell });
+  const isBandCell = new Uint8Array(scene.grid.cellCount);
+  const band = { cells: [], isBandCell, isNarrowCell, depths };
+  const searchFrom = createOffsetSearch(scene, band, offsets);
   for (const seedIndexes of strips) yield* searchFrom(seedIndexes);
-  return {
-    indexes: getIndexes(band.pixelList),
-    boundaryIndexes: [].concat(...strips),
-    cells: band.cells,
-    pixelCounts,
-    depths,
-    isSharpCell,
-  };
+  return { ...band, boundaryIndexes: [].concat(...strips) };
+}
+
+/** Calls `processPixel(index)` for each pixel of `band` in `cells` and yields between slices. */
+export function processBandPixels({ width, grid }, { depths }, cells, processPixel) {
+  return processItems(cells, BAND_CELLS_PER_SLICE, (cell) => {
+    const { left, top, right, bottom } = grid.getCellRect(cell);
+    for (let y = top; y < bottom; y++) {
+      const end = y * width + right;
+      for (let index = y * width + left; index < end; index++) {
+        if (depths[index] !== 0) processPixel(index);
+      }
+    }
+  });
 }
 
 /** Erases a kept pixel of the band and moves it to the erased side. */

@@ -4,7 +4,8 @@ import { processInSlices } from '../slices.js';
 const CELLS_PER_SLICE = 200;
 const PIXELS_PER_SLICE = 3000;
 
-function processItems(items, sliceSize, processItem) {
+/** Calls `processItem(item, position)` for each of `items` and yields after every `sliceSize`. */
+export function processItems(items, sliceSize, processItem) {
   return processInSlices(items.length, sliceSize, (start, end) => {
     for (let position = start; position < end; position++) processItem(items[position], position);
   });

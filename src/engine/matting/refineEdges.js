@@ -1,23 +1,24 @@
 import { getPixelWords } from '../bitmap.js';
 import { createTileSet } from '../tileSet.js';
-import { limitBoundaryLength } from './boundaryBudget.js';
+import { MAX_PAIR_COUNT } from './boundaryBudget.js';
+import { findBoundaryCells } from './boundaryCells.js';
 import { findBoundaryPairs } from './boundaryPairs.js';
 import { applyColorModel, fitColorModel } from './colorModel.js';
-import { findEdgeBand } from './edgeBand.js';
+import { findEdgeBand, processBandPixels } from './edgeBand.js';
 import { traceEdgeRamps } from './edgeRamps.js';
 import { excludeHardEdges } from './hardEdges.js';
 import { appendIndex, createIndexList, getIndexes } from './indexList.js';
 import { filterAlongLuma } from './lumaFilter.js';
-import { processPixels } from './processItems.js';
+import { findNarrowCells } from './narrowCells.js';
 import { removeSeams } from './seams.js';
-import { findSharpEdges } from './sharpEdges.js';
 import { createGrid } from './sparseGrid.js';
 import { removeSpecks } from './specks.js';
 
 /** Lowers the band's pixels to `previousMask`, and returns the indexes of the partly kept ones. */
-function* limitToPreviousMask({ mask, previousMask }, band) {
+function* limitToPreviousMask(scene, band) {
+  const { mask, previousMask } = scene;
   const partialList = createIndexList();
-  yield* processPixels(band.indexes, (index) => {
+  yield* processBandPixels(scene, band, band.cells, (index) => {
     if (mask[index] > previousMask[index]) mask[index] = previousMask[index];
     const value = mask[index];
     if (value > 0 && value < 255) appendIndex(partialList, index);
@@ -37,19 +38,19 @@ export function* refineEdges({ image, mask, previousMask, bounds }) {
   const grid = createGrid(image);
   const scene = { width, height, pixels: getPixelWords(image), mask, previousMask, grid };
 
-  let boundary = yield* findBoundaryPairs(scene, bounds);
-  boundary = yield* limitBoundaryLength(scene, boundary);
+  const cells = yield* findBoundaryCells(scene, bounds);
+  let boundary = yield* findBoundaryPairs(scene, cells, MAX_PAIR_COUNT);
   boundary = yield* excludeHardEdges(scene, boundary);
   if (boundary.keptIndexes.length === 0) return [];
-  const isSharpCell = yield* findSharpEdges(scene, boundary);
-  const band = yield* findEdgeBand(scene, boundary, isSharpCell);
+  const isNarrowCell = yield* findNarrowCells(scene, boundary);
+  const band = yield* findEdgeBand(scene, boundary, isNarrowCell);
 
   yield* removeSeams(scene, boundary, band);
   yield* removeSpecks(scene, boundary, band);
   // The model takes its samples while the new boundary is still binary.
-  const getModel = yield* fitColorModel(scene, boundary, band);
+  const colorModel = yield* fitColorModel(scene, boundary, band);
   yield* traceEdgeRamps(scene, boundary, band);
-  yield* applyColorModel(scene, band, getModel);
+  yield* applyColorModel(scene, band, colorModel);
   const partialIndexes = yield* limitToPreviousMask(scene, band);
   yield* filterAlongLuma(scene, partialIndexes);
 

@@ -21,16 +21,18 @@ export function createGrid({ width, height }) {
   const columnCount = Math.ceil(width / CELL_SIZE) + 2 * PADDING;
   const rowCount = Math.ceil(height / CELL_SIZE) + 2 * PADDING;
   const firstCell = PADDING * columnCount + PADDING;
+  const getCellAt = (x, y) =>
+    firstCell + ((y / CELL_SIZE) | 0) * columnCount + ((x / CELL_SIZE) | 0);
   return {
     width,
     height,
     columnCount,
     cellCount: columnCount * rowCount,
     firstCell,
+    getCellAt,
     getCell(pixelIndex) {
       const y = (pixelIndex / width) | 0;
-      const x = pixelIndex - y * width;
-      return firstCell + ((y / CELL_SIZE) | 0) * columnCount + ((x / CELL_SIZE) | 0);
+      return getCellAt(pixelIndex - y * width, y);
     },
     /** The rect is empty for a cell outside the image. */
     getCellRect(cell) {

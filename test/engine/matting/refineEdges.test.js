@@ -171,18 +171,31 @@ describe('flat artwork stays binary', () => {
   });
 });
 
-test('a selection with too much boundary is refined where it is not speckled', () => {
+describe('a selection with too much boundary', () => {
+  // The speckles lie above the disc, so refining in scan order would spend the budget on them.
+  const speckledRowCount = 590;
+  const discTop = 600;
   const disc = drawComposite(DISC_ON_WALL);
-  const image = drawBitmap(SIZE.width, 1100, (x, y) => {
-    if (y < 150) return getPixel(disc, x, Math.min(y, SIZE.height - 1));
+  const image = drawBitmap(SIZE.width, speckledRowCount + SIZE.height, (x, y) => {
+    if (y >= speckledRowCount) return getPixel(disc, x, Math.max(y - discTop, 0));
     return (x + y) % 2 === 0
       ? WALL_COLOR
       : [150 + 100 * getNoise(x, y, 0), 255 * getNoise(x, y, 1), 0];
   });
-  const { mask, rects } = eraseColor(image, { color: WALL_COLOR });
 
-  expect(getMaxAlphaError(mask, getDiscAlpha)).toBeLessThan(0.15);
-  expect(findPixels(image, (x, y) => !isInsideRects(rects, x, y))).not.toHaveLength(0);
+  test('gets a soft edge along the solid subject', () => {
+    const { mask } = eraseColor(image, { color: WALL_COLOR });
+
+    const discMask = mask.subarray(discTop * SIZE.width);
+    expect(getMaxAlphaError(discMask, getDiscAlpha)).toBeLessThan(0.15);
+  });
+
+  test('leaves most of the speckled area unrefined', () => {
+    const { rects } = eraseColor(image, { color: WALL_COLOR });
+
+    const refinedPixels = findPixels(image, (x, y) => isInsideRects(rects, x, y));
+    expect(refinedPixels.length).toBeLessThan((image.width * image.height) / 2);
+  });
 });
 
 describe('in any scene', () => {
