@@ -1,7 +1,7 @@
 import { createMaskedImage } from './maskedImage.js';
 import { createMaskHistory } from './maskHistory.js';
-import { decontaminateColors } from './matting/decontaminateColors.js';
 import { getFullRect } from './rect.js';
+import { createRimUpdater } from './rimUpdater.js';
 import { splitIntoSlices } from './splitIntoSlices.js';
 import { createTileIndex } from './tileIndex.js';
 import { createTileSet } from './tileSet.js';
@@ -12,21 +12,19 @@ import { createTileSet } from './tileSet.js';
  */
 export function createMaskDocument(image, initialMask) {
   const maskedImage = createMaskedImage(image, initialMask);
-  const { mask, subject } = maskedImage;
   const history = createMaskHistory(maskedImage);
   const tileIndex = createTileIndex(maskedImage);
   const stepTiles = createTileSet(image);
   const dirtyTiles = createTileSet(image);
-  const contaminatedTiles = createTileSet(image);
+  const rimUpdater = createRimUpdater(maskedImage, dirtyTiles);
   let isBaseMaskFullyKept = !initialMask || maskedImage.isFullyKept();
-  let isDecontaminating = false;
   let revision = 0;
 
-  if (!isBaseMaskFullyKept) contaminatedTiles.addRects([getFullRect(image)]);
+  if (!isBaseMaskFullyKept) rimUpdater.invalidateRects([getFullRect(image)]);
 
   function invalidateRects(rects) {
     dirtyTiles.addRects(rects);
-    contaminatedTiles.addRects(rects);
+    rimUpdater.invalidateRects(rects);
     tileIndex.invalidateRects(rects);
   }
 
@@ -63,6 +61,8 @@ export function createMaskDocument(image, initialMask) {
     const hasChanges = history.hasVisibleChange(rects);
     if (hasChanges) {
       yield* history.commit(rects);
+      // Redo invalidates all of `rects`, so the cached colors must cover them.
+      rimUpdater.invalidateRects(rects);
       revision++;
     } else {
       history.rollBack(rects);
@@ -77,26 +77,13 @@ export function createMaskDocument(image, initialMask) {
   }
 
   function reset() {
-    maskedImage.restoreSpan(0, mask.length);
+    maskedImage.restoreSpan(0, maskedImage.mask.length);
     history.clear();
     invalidateRects([getFullRect(image)]);
     stepTiles.clear();
-    contaminatedTiles.clear();
+    rimUpdater.reset();
     isBaseMaskFullyKept = true;
-    isDecontaminating = false;
     revision++;
-  }
-
-  /** Updates the colors of partly kept pixels. If abandoned, the next call covers its rects. */
-  function* decontaminateSubject() {
-    const rects = contaminatedTiles.getRects();
-    if (rects.length === 0) return;
-    // An abandoned run never reported which pixels it changed.
-    if (isDecontaminating) dirtyTiles.addRects([getFullRect(image)]);
-    isDecontaminating = true;
-    dirtyTiles.addRects(yield* decontaminateColors({ image, mask, subject, rects }));
-    isDecontaminating = false;
-    contaminatedTiles.clear();
   }
 
   return {
@@ -115,7 +102,7 @@ export function createMaskDocument(image, initialMask) {
     removeLastStep: () => publishRevision(history.removeLastStep()),
     clearRedoSteps: history.clearRedoSteps,
     reset,
-    decontaminateSubject,
+    updateRimColors: () => rimUpdater.updateColors(history.getMaskVersion()),
     takeDirtyRects: dirtyTiles.takeRects,
     canUndo: history.canUndo,
     canRedo: history.canRedo,

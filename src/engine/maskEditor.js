@@ -20,7 +20,7 @@ export function createMaskEditor({ image, mask }) {
   const { maskedImage, tileIndex } = maskDocument;
   // Two generators, run in this order: the rest of the last step, and the color update after it.
   let stepWork = null;
-  let colorWork = mask ? maskDocument.decontaminateSubject() : null;
+  let colorWork = mask ? maskDocument.updateRimColors() : null;
   // True while `stepWork` holds a visible change that is not in the history yet.
   let hasPendingStep = false;
   let stroke = null;
@@ -37,7 +37,7 @@ export function createMaskEditor({ image, mask }) {
     pendingTap = null;
     hasPendingStep = false;
     if (autoStatus === 'running') autoStatus = 'idle';
-    colorWork = maskDocument.decontaminateSubject();
+    colorWork = maskDocument.updateRimColors();
   }
 
   function discardStep() {
@@ -160,7 +160,7 @@ export function createMaskEditor({ image, mask }) {
     stepWork = completeStep(runAuto(options));
   }
 
-  /** Refining a ragged tap can take seconds, so Undo drops that work and Redo repeats the tap. */
+  /** Undo drops the refinement of a tap instead of waiting for it, and Redo repeats the tap. */
   function undo() {
     releaseLastTap();
     if (pendingTap) {

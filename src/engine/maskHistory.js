@@ -2,19 +2,20 @@ import { MAX_HISTORY_STEPS } from '../constants/limits.js';
 import { applyPatch, createPatch } from './maskPatch.js';
 import { allocateMask, getMaskWords } from './maskWords.js';
 import { splitIntoSlices } from './splitIntoSlices.js';
-import { createTileSet } from './tileSet.js';
 
 /**
  * Keeps the undo and redo steps of a masked image. `committedMask` equals `mask` except for the
  * changes of the step in progress. Only the mask is written, never the subject.
  */
-export function createMaskHistory({ width, height, mask, imagePixels }) {
+export function createMaskHistory({ width, mask, imagePixels }) {
   const committedMask = allocateMask(mask.length);
   committedMask.set(mask);
   const words = getMaskWords(mask);
   const committedWords = getMaskWords(committedMask);
   let undoSteps = [];
   let redoSteps = [];
+  let maskVersion = 0;
+  let latestVersion = 0;
 
   function getSpans({ left, top, right, bottom }) {
     const spans = [];
@@ -48,20 +49,16 @@ export function createMaskHistory({ width, height, mask, imagePixels }) {
   /** Records the changes in the disjoint `rects` as one step. Only its last slice has an effect. */
   function* commit(rects) {
     const patches = [];
-    const changedTiles = createTileSet({ width, height });
-    const onChange = (start, end) => {
-      const y = Math.floor(start / width);
-      changedTiles.addSpan(y, start - y * width, end - y * width);
-    };
     for (const rect of rects.flatMap(splitIntoSlices)) {
       const spans = getSpans(rect);
-      const patch = createPatch({ oldMask: committedMask, newMask: mask, spans, onChange });
+      const patch = createPatch({ oldMask: committedMask, newMask: mask, spans });
       patches.push({ rect, patch });
       yield;
     }
-    const changedRects = changedTiles.getRects();
-    copyRects(mask, committedMask, changedRects);
-    undoSteps.push({ changedRects, patches });
+    copyRects(mask, committedMask, rects);
+    const oldVersion = maskVersion;
+    maskVersion = ++latestVersion;
+    undoSteps.push({ rects, patches, oldVersion, newVersion: maskVersion });
     if (undoSteps.length > MAX_HISTORY_STEPS) undoSteps.shift();
     redoSteps = [];
   }
@@ -71,20 +68,21 @@ export function createMaskHistory({ width, height, mask, imagePixels }) {
     copyRects(committedMask, mask, rects);
   }
 
-  function applyStep({ changedRects, patches }, isReversed) {
+  function applyStep({ rects, patches, oldVersion, newVersion }, isReversed) {
     for (const { rect, patch } of patches) applyPatch(mask, patch, getSpans(rect), isReversed);
-    copyRects(mask, committedMask, changedRects);
-    return changedRects;
+    copyRects(mask, committedMask, rects);
+    maskVersion = isReversed ? oldVersion : newVersion;
+    return rects;
   }
 
-  /** Returns the changed rects. Requires `canUndo()`. */
+  /** Returns the rects of the step. Requires `canUndo()`. */
   function undo() {
     const step = undoSteps.pop();
     redoSteps.push(step);
     return applyStep(step, true);
   }
 
-  /** Returns the changed rects. Requires `canRedo()`. */
+  /** Returns the rects of the step. Requires `canRedo()`. */
   function redo() {
     const step = redoSteps.pop();
     undoSteps.push(step);
@@ -105,6 +103,7 @@ export function createMaskHistory({ width, height, mask, imagePixels }) {
     undoSteps = [];
     redoSteps = [];
     committedMask.set(mask);
+    maskVersion = ++latestVersion;
   }
 
   return {
@@ -117,6 +116,8 @@ export function createMaskHistory({ width, height, mask, imagePixels }) {
     removeLastStep,
     clearRedoSteps,
     clear,
+    /** Identifies the content of `committedMask`. Undo and Redo return to earlier versions. */
+    getMaskVersion: () => maskVersion,
     canUndo: () => undoSteps.length > 0,
     canRedo: () => redoSteps.length > 0,
   };

@@ -13,11 +13,8 @@ const LITERAL = 0xc0;
 const KIND_BITS = 0xc0;
 const MAX_SHORT_LENGTH = 0x3f;
 
-/**
- * Returns the patch from `oldMask` to `newMask` over the disjoint `spans`, and calls
- * `onChange(start, end)` for each run that has a changed pixel.
- */
-export function createPatch({ oldMask, newMask, spans, onChange }) {
+/** Returns the patch from `oldMask` to `newMask` over the disjoint `spans`. */
+export function createPatch({ oldMask, newMask, spans }) {
   const findOldRunEnd = createRunFinder(oldMask);
   const findNewRunEnd = createRunFinder(newMask);
   const bytes = [];
@@ -42,7 +39,6 @@ export function createPatch({ oldMask, newMask, spans, onChange }) {
     }
     bytes[headerIndex] = (changedBits === 0 ? UNCHANGED : LITERAL) + index - start;
     if (changedBits === 0) bytes.length = headerIndex + 1;
-    else onChange(start, index);
     return index;
   }
 
@@ -62,7 +58,6 @@ export function createPatch({ oldMask, newMask, spans, onChange }) {
       const runEnd = oldRunEnd < newRunEnd ? oldRunEnd : newRunEnd;
       const changeKind = newValue === 0 ? ERASED : RESTORED;
       writeRun(oldValue === newValue ? UNCHANGED : changeKind, runEnd - index);
-      if (oldValue !== newValue) onChange(index, runEnd);
       index = runEnd;
     }
   }

@@ -2,6 +2,9 @@ import { clearTransparentPixels, createBitmap, getPixelWords, scalePixelAlpha } 
 import { allocateMask, createRunFinder } from './maskWords.js';
 import { getFullRect } from './rect.js';
 
+// A block is 32 consecutive pixels. Smaller blocks take longer to skip, larger ones to search.
+const BLOCK_SHIFT = 5;
+
 /**
  * Holds a working image, its mask and their product, the subject. `initialMask` is copied and
  * defaults to all 255. Transparent pixels of `image` are set to 0,0,0,0 in place, so a pixel word
@@ -21,6 +24,8 @@ export function createMaskedImage(image, initialMask) {
   const imagePixels = getPixelWords(image);
   const subjectPixels = getPixelWords(subject);
   const findMaskRunEnd = createRunFinder(mask);
+  // 0 only for a block without a partly kept pixel. A search clears the flags that are out of date.
+  const partialBlocks = new Uint8Array((pixelCount >> BLOCK_SHIFT) + 1);
 
   function eraseSpan(start, end) {
     mask.fill(0, start, end);
@@ -34,6 +39,7 @@ export function createMaskedImage(image, initialMask) {
 
   function setMaskValue(index, value) {
     mask[index] = value;
+    partialBlocks[index >> BLOCK_SHIFT] = 1;
     subjectPixels[index] = scalePixelAlpha(imagePixels[index], value);
   }
 
@@ -43,7 +49,7 @@ export function createMaskedImage(image, initialMask) {
     while (index < end) {
       const value = mask[index];
       if (value > 0 && value < 255) {
-        subjectPixels[index] = scalePixelAlpha(imagePixels[index], value);
+        setMaskValue(index, value);
         index++;
       } else {
         const runEnd = findMaskRunEnd(index, end);
@@ -56,6 +62,34 @@ export function createMaskedImage(image, initialMask) {
   /** Recomputes the subject in `rect` after a direct write to `mask`. */
   function composeRect({ left, top, right, bottom }) {
     for (let y = top; y < bottom; y++) composeSpan(y * width + left, y * width + right);
+  }
+
+  function searchBlock(block, start, end, visitPixel) {
+    const blockEnd = Math.min((block + 1) << BLOCK_SHIFT, pixelCount);
+    let index = block << BLOCK_SHIFT;
+    partialBlocks[block] = 0;
+    while (index < blockEnd) {
+      const value = mask[index];
+      if (value > 0 && value < 255) {
+        partialBlocks[block] = 1;
+        if (index >= start && index < end) visitPixel(index);
+        index++;
+      } else {
+        index = findMaskRunEnd(index, blockEnd);
+      }
+    }
+  }
+
+  /** Calls `visitPixel(index)` for each partly kept pixel of `rect`, which must be composed. */
+  function visitPartialPixels({ left, top, right, bottom }, visitPixel) {
+    for (let y = top; y < bottom; y++) {
+      const start = y * width + left;
+      const end = y * width + right;
+      const lastBlock = (end - 1) >> BLOCK_SHIFT;
+      for (let block = start >> BLOCK_SHIFT; block <= lastBlock; block++) {
+        if (partialBlocks[block] === 1) searchBlock(block, start, end, visitPixel);
+      }
+    }
   }
 
   function isFullyKept() {
@@ -83,6 +117,7 @@ export function createMaskedImage(image, initialMask) {
     restoreSpan,
     setMaskValue,
     composeRect,
+    visitPartialPixels,
     isFullyKept,
   };
 }

@@ -20,13 +20,14 @@ export function createTileSet({ width, height }) {
     else tiles.fill(1, firstTile, lastTile + 1);
   }
 
-  /** Adds the parts of `rects` that lie inside the image. */
-  function addRects(rects) {
+  function fillRects(rects, value) {
     for (const unclippedRect of rects) {
       const rect = intersectRects(unclippedRect, imageRect);
       if (isRectEmpty(rect)) continue;
+      const firstColumn = rect.left >> TILE_SHIFT;
+      const lastColumn = (rect.right - 1) >> TILE_SHIFT;
       for (let row = rect.top >> TILE_SHIFT; row << TILE_SHIFT < rect.bottom; row++) {
-        addSpan(row << TILE_SHIFT, rect.left, rect.right);
+        tiles.fill(value, row * columnCount + firstColumn, row * columnCount + lastColumn + 1);
       }
     }
   }
@@ -68,5 +69,15 @@ export function createTileSet({ width, height }) {
     return rects;
   }
 
-  return { addSpan, addRects, getRects, clear, takeRects };
+  return {
+    addSpan,
+    /** Adds the parts of `rects` that lie inside the image. */
+    addRects: (rects) => fillRects(rects, 1),
+    /** Removes every tile that `rects` overlap. */
+    removeRects: (rects) => fillRects(rects, 0),
+    isEmpty: () => !tiles.includes(1),
+    getRects,
+    clear,
+    takeRects,
+  };
 }

@@ -27,7 +27,7 @@ test.each([false, true])('applyPatch reproduces the other mask, isReversed=%s', 
   assertProperty(fc.tuple(maskArbitrary, maskArbitrary), ([oldMask, newMask]) => {
     const mask = (isReversed ? newMask : oldMask).slice();
 
-    applyPatch(mask, createPatch({ oldMask, newMask, spans, onChange() {} }), spans, isReversed);
+    applyPatch(mask, createPatch({ oldMask, newMask, spans }), spans, isReversed);
 
     expect(findDifference(mask, isReversed ? oldMask : newMask)).toBeNull();
   });
@@ -37,7 +37,7 @@ test('a fully erased span takes three bytes', () => {
   const oldMask = new Uint8Array(PIXEL_COUNT).fill(255);
   const newMask = new Uint8Array(PIXEL_COUNT);
 
-  const patch = createPatch({ oldMask, newMask, spans, onChange() {} });
+  const patch = createPatch({ oldMask, newMask, spans });
 
   expect(patch.byteLength).toBe(3 * spans.length);
 });
