@@ -1,7 +1,7 @@
 // A lasso path is `[{ x, y }]` in photo pixels. It may cross itself or leave the photo.
 
 import { MIN_CROP_AREA } from '../constants/limits.js';
-import { clearTransparentPixels, createBitmap, getPixelWords, scalePixelAlpha } from './bitmap.js';
+import { createBitmap, getPixelWords, scalePixelAlpha } from './bitmap.js';
 import { traceLassoRows } from './lassoRows.js';
 import { getBoundingRect, getFullRect, intersectRects } from './rect.js';
 
@@ -103,7 +103,8 @@ export function isLassoValid(path, photoSize) {
 
 /**
  * Returns the part of `source` within the bounds of a valid `path`. Everything that the path
- * encloses is kept, with an anti-aliased boundary, and transparent pixels are 0,0,0,0.
+ * encloses is kept, with an anti-aliased boundary, and the outside is 0,0,0,0. The mask editor
+ * clears the color of the source's own transparent pixels, as it does for an uncropped photo.
  */
 export function cropToLasso(source, path) {
   const bounds = getLassoBounds(path, source);
@@ -117,7 +118,6 @@ export function cropToLasso(source, path) {
       croppedPixels[start] = scalePixelAlpha(sourcePixels[sourceStart], coverage * 255);
     } else {
       croppedPixels.set(sourcePixels.subarray(sourceStart, sourceStart + right - left), start);
-      clearTransparentPixels(croppedPixels, start, start + right - left);
     }
   });
   for (let y = bounds.top; y < bounds.bottom; y++) copyRow(y);

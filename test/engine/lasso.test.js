@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { cropBitmap } from '../../src/engine/bitmap.js';
 import { cropToLasso, getLassoBounds, isLassoValid } from '../../src/engine/lasso.js';
+import { createMaskEditor } from '../../src/engine/maskEditor.js';
 import { drawBitmap, getPixel } from '../support/bitmaps.js';
 import { assertProperty, createPointArbitrary } from './support/arbitraries.js';
 import { findDifference } from './support/editing.js';
@@ -128,12 +129,20 @@ describe('cropToLasso', () => {
     ]);
   });
 
-  test('keeps the alpha of the source and clears its RGB at alpha 0', () => {
+  describe('of a translucent source', () => {
     const translucentPhoto = drawBitmap(32, 32, (x) => [9, 8, 7, x < 16 ? 0 : 100]);
+    const path = parsePath('0,0 32,0 32,32 0,32');
 
-    const cropped = cropToLasso(translucentPhoto, parsePath('0,0 32,0 32,32 0,32'));
+    test('keeps its alpha', () => {
+      expect(getPixel(cropToLasso(translucentPhoto, path), 16, 5)).toEqual([9, 8, 7, 100]);
+    });
 
-    expect(getPixel(cropped, 15, 5)).toEqual([0, 0, 0, 0]);
-    expect(getPixel(cropped, 16, 5)).toEqual([9, 8, 7, 100]);
+    test('gives a working image without color at alpha 0', () => {
+      const image = cropToLasso(translucentPhoto, path);
+
+      createMaskEditor({ image });
+
+      expect(getPixel(image, 15, 5)).toEqual([0, 0, 0, 0]);
+    });
   });
 });
