@@ -4,6 +4,7 @@ import { getLassoBounds } from '../lasso.js';
 import { expandRect, getFullRect, intersectRects } from '../rect.js';
 import { createCellGrid, getMaskKind, MARKED, MIN_KEPT_ALPHA, VOID } from './cellGrid.js';
 
+// Bounds the work before the boundary is refined, whatever the photo's size.
 const TARGET_CELL_COUNT = 45000;
 // Width of the background sampled around the lasso's bounds, as a fraction of their mean side.
 const CONTEXT_FRACTION = 0.08;

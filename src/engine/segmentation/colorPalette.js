@@ -1,11 +1,13 @@
 import { processInSlices } from '../slices.js';
 import { CHANNEL_COUNT, getSquaredColorDistance } from './colorSampling.js';
+import { saturateValue, tabulateValues } from './numeric.js';
 
 export const ENTRIES_PER_REGION = 3;
 
 // Squared color distance below which two palette entries count as equally near.
 const MIN_SQUARED_DISTANCE = 16;
-const REGIONS_PER_SLICE = 800;
+const TEXTURE_LEVEL_COUNT = 16;
+const REGIONS_PER_SLICE = 500;
 
 /**
  * Quantizes the region colors to at most `size` entries by splitting the cluster of largest
@@ -24,6 +26,19 @@ export function* assignPaletteEntries({ count, colors }, size) {
     }
   });
   return assignment;
+}
+
+/** Like `assignPaletteEntries`, for texture levels. Adjacent levels share entries. */
+export function assignTextureEntries({ count, textures, meanContrast }) {
+  const getEntry = (slot) => {
+    const texture = saturateValue(textures[(slot / ENTRIES_PER_REGION) | 0], meanContrast / 2);
+    return TEXTURE_LEVEL_COUNT * texture + (slot % ENTRIES_PER_REGION);
+  };
+  return {
+    size: TEXTURE_LEVEL_COUNT + ENTRIES_PER_REGION,
+    entries: tabulateValues(count * ENTRIES_PER_REGION, getEntry, Int32Array),
+    weights: new Float32Array(count * ENTRIES_PER_REGION).fill(1 / ENTRIES_PER_REGION),
+  };
 }
 
 function createPalette(colors, count, size) {

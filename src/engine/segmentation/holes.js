@@ -1,7 +1,7 @@
 import { findComponents } from './regionComponents.js';
 
 // A hole stays if its cells' negated scores sum to this fraction of the area of the part around it.
-const MIN_EVIDENCE_FRACTION = 0.02;
+const MIN_EVIDENCE_FRACTION = 0.012;
 
 /** Sets the `labels` of small, doubtful holes in the subject, such as highlights. */
 export function fillHoles({ regions, isKnown }, labels, scores) {

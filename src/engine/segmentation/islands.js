@@ -9,9 +9,9 @@ const MAX_LINK_AREA = 4;
 
 /**
  * Clears the `labels` of each connected part of the subject that has no visible outline, or that is
- * indistinct and smaller than `minFraction` of the largest part.
+ * indistinct and, in clutter, smaller than `minFraction` of the largest part.
  */
-export function removeIslands({ regions, dissimilarities }, labels, minFraction) {
+export function removeIslands({ regions, dissimilarities, plainness }, labels, minFraction) {
   const { count, areas, graph, borderLengths } = regions;
   const { arcHeads } = graph;
   const isLinking = (region) => labels[region] || areas[region] <= MAX_LINK_AREA;
@@ -27,13 +27,12 @@ export function removeIslands({ regions, dissimilarities }, labels, minFraction)
     dissimilaritySums[root] += borderLengths[arc >> 1] * dissimilarities[arc >> 1];
     maxArea = Math.max(maxArea, componentAreas[root]);
   }
+  const minArea = minFraction * (1 - plainness) * maxArea;
   for (let region = 0; region < count; region++) {
     const root = roots[region];
     if (outlineLengths[root] === 0) continue;
-    const dissimilarity = dissimilaritySums[root] / outlineLengths[root];
-    const minArea =
-      dissimilarity > DISTINCT_OUTLINE_DISSIMILARITY ? MAX_LINK_AREA : minFraction * maxArea;
-    if (dissimilarity < MIN_OUTLINE_DISSIMILARITY || componentAreas[root] < minArea)
-      labels[region] = 0;
+    const minDissimilarity =
+      componentAreas[root] < minArea ? DISTINCT_OUTLINE_DISSIMILARITY : MIN_OUTLINE_DISSIMILARITY;
+    if (dissimilaritySums[root] < minDissimilarity * outlineLengths[root]) labels[region] = 0;
   }
 }

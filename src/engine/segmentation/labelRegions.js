@@ -30,7 +30,7 @@ const THIN_PART_AREA = 3;
  */
 export function* labelRegions(regions, prior) {
   const { model } = prior;
-  const scene = yield* analyzeScene(regions, model.paletteSize);
+  const scene = yield* analyzeScene(regions, model);
   if (!scene.isKnown.includes(1)) return null;
   yield;
   let depthRatios = prior.getDepthRatios(null);
@@ -75,12 +75,13 @@ function getProbabilities(scene, scores) {
   );
 }
 
-function cutRegions({ regions, isKnown, affinities }, scores, model) {
+function cutRegions({ regions, isKnown, affinities, plainness }, scores, model) {
   const { count, graph, areas, unknownArea } = regions;
+  const bias = plainness * model.plainBias + (1 - plainness) * model.clutteredBias;
   const getTerminalCapacity = (region) =>
     isKnown[region]
       ? KNOWN_BACKGROUND_CAPACITY
-      : CAPACITY_SCALE * (areas[region] + THIN_PART_AREA) * (scores[region] + model.subjectBias);
+      : CAPACITY_SCALE * (areas[region] + THIN_PART_AREA) * (scores[region] + bias);
   // Scaling by the side length makes the balance of area and perimeter independent of resolution.
   const edgeScale = CAPACITY_SCALE * model.smoothness * Math.sqrt(unknownArea);
   return findMinCut(

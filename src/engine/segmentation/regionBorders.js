@@ -9,9 +9,9 @@ const TEXTURE_WEIGHT = 0.15;
 // Weight of the slowly decaying part of the affinity, which keeps strong edges from being free.
 const AFFINITY_TAIL = 0.03;
 // Contrast of gradients and soft shadows, as a multiple of the mean.
-const SHADING_CONTRAST = 0.9;
+const SHADING_CONTRAST = 1.2;
 // Affinity added on a plain backdrop where there is no contrast at all, and so no outline.
-const FLAT_AFFINITY = 3;
+const FLAT_AFFINITY = 8;
 
 // Dissimilarity up to this value adds no geodesic length.
 const FREE_DISSIMILARITY = 0.7;
@@ -46,11 +46,13 @@ export function weighBorders(regions) {
       (meanContrast + TEXTURE_WEIGHT * (textures[first] + textures[second]));
     const similarity = 1 / (1 + dissimilarity * dissimilarity);
     const relativeContrast = borderContrasts[edge] / meanContrast;
-    const flatness = plainness * Math.max(0, 1 - relativeContrast / SHADING_CONTRAST);
+    const flatness = Math.max(0, 1 - relativeContrast / SHADING_CONTRAST);
     dissimilarities[edge] = dissimilarity;
     affinities[edge] =
       borderLengths[edge] *
-      (similarity * similarity + AFFINITY_TAIL * Math.sqrt(similarity) + FLAT_AFFINITY * flatness);
+      (similarity * similarity +
+        AFFINITY_TAIL * Math.sqrt(similarity) +
+        FLAT_AFFINITY * plainness * flatness * flatness);
     barrierHeights[edge] = GEODESIC_SCALE * Math.max(0, relativeContrast - SHADING_CONTRAST);
     geodesicLengths[edge] =
       GEODESIC_SCALE * (STEP_LENGTH + Math.max(0, dissimilarity - FREE_DISSIMILARITY));

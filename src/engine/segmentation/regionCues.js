@@ -5,7 +5,7 @@ import {
   createGlobalLayout,
   createLocalLayout,
 } from './colorLikelihood.js';
-import { assignPaletteEntries } from './colorPalette.js';
+import { assignPaletteEntries, assignTextureEntries } from './colorPalette.js';
 import { diffuseValues } from './diffusion.js';
 import { computeGeodesicDistances } from './geodesicDistances.js';
 import { getSigmoid, saturateValue, tabulateValues } from './numeric.js';
@@ -23,7 +23,7 @@ const SURE_SUBJECT_PROBABILITY = 0.85;
 const MIN_DEEP_PROBABILITY = 0.6;
 
 /** Computes what does not depend on the labels. The result is the `scene` of the functions below. */
-export function* analyzeScene(regions, paletteSize) {
+export function* analyzeScene(regions, { paletteSize, textureWeight }) {
   const { count, kinds, graph, unknownArea } = regions;
   const palette = yield* assignPaletteEntries(regions, paletteSize);
   const borders = weighBorders(regions);
@@ -42,6 +42,8 @@ export function* analyzeScene(regions, paletteSize) {
     ...borders,
     regions,
     palette,
+    textureWeight,
+    texturePalette: assignTextureEntries(regions),
     isKnown,
     backgroundDistances,
     // From 0 to 1: how far a region is from the known background, and how firmly edges cut it off.
@@ -71,7 +73,7 @@ export function getInitialProbabilities(scene, depthRatios) {
  */
 export function* computeSharedCues(scene, probabilities, depthRatios) {
   const { regions, remoteness, isolations, hueMatches, lineStrengths, plainness } = scene;
-  const { count, textures, meanContrast } = regions;
+  const { count } = regions;
   const colorCues = yield* computeColorCues(scene, probabilities);
   const neighborCues = yield* computeNeighborCues(scene, probabilities);
   // Three ramps approximate any monotonic function of the depth ratio.
@@ -86,8 +88,6 @@ export function* computeSharedCues(scene, probabilities, depthRatios) {
     lineIfPlain: (region) => lineStrengths[region] * isolations[region] * plainness,
     plainness: () => plainness,
     isolation: (region) => isolations[region],
-    textureIfCluttered: (region) =>
-      saturateValue(textures[region], meanContrast / 2) * (1 - plainness),
     shallowDepth: (region) => Math.max(0, 0.8 - depthRatios[region]),
     middleDepth: (region) => middleDepths[region],
     greatDepth: (region) => greatDepths[region],
@@ -98,15 +98,24 @@ export function* computeSharedCues(scene, probabilities, depthRatios) {
 }
 
 function* computeColorCues(scene, probabilities) {
-  const { regions, palette, isKnown } = scene;
-  const compareColors = (layout) =>
-    compareColorLikelihoods({ regions, palette, layout, probabilities });
-  const { logRatios: globalRatios, separation } = compareColors(scene.globalLayout);
+  const { regions, palette, texturePalette, globalLayout, localLayout, isKnown } = scene;
+  const compareLikelihoods = (bins, layout) =>
+    compareColorLikelihoods({ regions, palette: bins, layout, probabilities });
+  const { logRatios: globalRatios, separation } = compareLikelihoods(palette, globalLayout);
+  const { logRatios: rawTextureRatios } = compareLikelihoods(texturePalette, globalLayout);
+  // On a plain backdrop, texture misleads: a shadow has some, and a thin line has none.
+  const textureWeight = scene.textureWeight * (1 - scene.plainness);
+  const textureRatios = tabulateValues(
+    regions.count,
+    (region) => textureWeight * rawTextureRatios[region],
+  );
   yield;
-  const { logRatios: localRatios } = compareColors(scene.localLayout);
+  const { logRatios: localRatios } = compareLikelihoods(palette, localLayout);
   yield;
   const colorProbabilities = tabulateValues(regions.count, (region) =>
-    isKnown[region] ? 0 : getSigmoid(globalRatios[region] + localRatios[region]),
+    isKnown[region]
+      ? 0
+      : getSigmoid(globalRatios[region] + localRatios[region] + textureRatios[region]),
   );
   const smoothProbabilities = diffuseValues(scene, colorProbabilities, COLOR_FIDELITY);
   yield;
@@ -114,6 +123,7 @@ function* computeColorCues(scene, probabilities) {
     separation: () => separation,
     globalColor: (region) => globalRatios[region],
     globalColorIfSeparated: (region) => globalRatios[region] * separation,
+    texture: (region) => textureRatios[region],
     localColor: (region) => localRatios[region],
     smoothColor: (region) => smoothProbabilities[region],
   };

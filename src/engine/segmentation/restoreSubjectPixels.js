@@ -11,7 +11,11 @@ import { createStrokePrior } from './strokePrior.js';
 const REGION_AREA = 12;
 const ROWS_PER_SLICE = 256;
 
-/** Copies `previousMask` to `mask` on the pixels of a Magic Brush selection that are subject. */
+/**
+ * Copies `previousMask` to `mask` on the pixels of a Magic Brush selection that are subject. `mask`
+ * is `previousMask` with the selection, which lies inside `bounds`, set to 0. The sure core of the
+ * stroke through `points` stays erased, and so does a selection of flat colors.
+ */
 export function* restoreSubjectPixels({ image, mask, previousMask, bounds, points, radius }) {
   if (yield* isSelectionFlat({ image, mask, previousMask, bounds, points })) return;
   const grid = yield* createStrokeGrid({ image, previousMask, points, radius });

@@ -8,6 +8,7 @@ import { reportProgress } from './progress.js';
 import { refineBoundary } from './refineBoundary.js';
 import { createRegions } from './regions.js';
 
+// About two thirds of this count result. More regions cost time and gain little accuracy.
 const TARGET_REGION_COUNT = 3600;
 const MIN_REGION_AREA = 6;
 // A lasso that excludes less than this fraction of what it encloses says no more than Skip does.
