@@ -173,14 +173,13 @@ describe('flat artwork stays binary', () => {
 
 describe('a selection with too much boundary', () => {
   // The speckles lie above the disc, so refining in scan order would spend the budget on them.
-  const speckledRowCount = 590;
+  const speckledRowCount = 540;
   const discTop = 600;
   const disc = drawComposite(DISC_ON_WALL);
-  const image = drawBitmap(SIZE.width, speckledRowCount + SIZE.height, (x, y) => {
+  const image = drawBitmap(SIZE.width, discTop + SIZE.height, (x, y) => {
     if (y >= speckledRowCount) return getPixel(disc, x, Math.max(y - discTop, 0));
-    return (x + y) % 2 === 0
-      ? WALL_COLOR
-      : [150 + 100 * getNoise(x, y, 0), 255 * getNoise(x, y, 1), 0];
+    const color = (x + y) % 2 === 0 ? WALL_COLOR : DISC_COLOR;
+    return color.map((level, channel) => level + 20 * getNoise(x, y, channel));
   });
 
   test('gets a soft edge along the solid subject', () => {
