@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useRepeatedPressCheck } from './useRepeatedPressCheck.js';
 
@@ -5,6 +6,9 @@ import { useRepeatedPressCheck } from './useRepeatedPressCheck.js';
 export function useExportActions(exporter, exportOptions) {
   const feedback = useFeedback();
   const isRepeatedPress = useRepeatedPressCheck();
+
+  // The "Saved" toast does not follow the user to the next screen.
+  useEffect(() => feedback.dismissToast, [feedback]);
 
   async function savePicture() {
     if (isRepeatedPress('save')) return;
