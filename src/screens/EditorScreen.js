@@ -71,7 +71,7 @@ export default function EditorScreen({ navigation }) {
       <Header title={t('editor.title')}>
         <PillButton
           variant="panel"
-          icon="lasso"
+
           label={t('editor.recrop')}
           disabled={isAdjusting}
           onPress={() => openOverlay('recrop')}

@@ -56,7 +56,7 @@ export default function ExportScreen({ navigation }) {
             selectedFormat={format}
             onSelect={setFormat}
           />
-          <AppText variant="label" color="secondaryText" isCompact style={styles.size}>
+          <AppText variant="chip" color="secondaryText" isCompact style={styles.size}>
             {t('export.size', exportSize)}
           </AppText>
         </View>
@@ -65,6 +65,7 @@ export default function ExportScreen({ navigation }) {
             label={t('export.trim')}
             detail={t('export.trimDetail')}
             value={isTrimmed}
+            isCompact
             onChange={setIsTrimmed}
           />
         )}

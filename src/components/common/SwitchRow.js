@@ -12,7 +12,7 @@ const THUMB_TRANSITION = {
   transitionDuration: TRANSITION_DURATION_MS / 2,
 };
 
-export default function SwitchRow({ label, detail, value, onChange }) {
+export default function SwitchRow({ label, detail, value, isCompact, onChange }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -24,8 +24,10 @@ export default function SwitchRow({ label, detail, value, onChange }) {
       style={styles.row}
     >
       <View style={styles.texts}>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="label" isCompact={isCompact}>
+          {label}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" isCompact={isCompact}>
           {detail}
         </AppText>
       </View>

@@ -22,7 +22,7 @@ export default function CropHint({ isRejected }) {
           color={PHOTO_COLORS.white}
           size={16}
         />
-        <AppText variant="chip" style={styles.text}>
+        <AppText variant="chip" isCompact style={styles.text}>
           {text}
         </AppText>
       </View>
