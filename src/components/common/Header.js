@@ -1,4 +1,5 @@
 // The bar at the top of a screen: Back, the title, and `children` as actions on the right.
+// As in the platforms' own bars, the title keeps its size when system text is enlarged.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,13 @@ export default function Header({ title, children }) {
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <AppText variant="title" role="heading" isCompact numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="title"
+        role="heading"
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

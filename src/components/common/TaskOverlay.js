@@ -36,7 +36,9 @@ export default function TaskOverlay() {
     <View accessibilityViewIsModal onStartShouldSetResponder={() => true} style={styles.overlay}>
       <Animated.View style={[styles.card, FADE_IN]}>
         <ActivityIndicator aria-label={label} size="large" color={colors.accentLettering} />
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" isCompact>
+          {label}
+        </AppText>
       </Animated.View>
     </View>
   );

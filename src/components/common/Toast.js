@@ -32,7 +32,7 @@ export default function Toast() {
         style={styles.snackbar}
         contentStyle={styles.content}
       >
-        <AppText variant="label" color="page" style={styles.text}>
+        <AppText variant="label" color="page" isCompact style={styles.text}>
           {message}
         </AppText>
       </Snackbar>

@@ -18,11 +18,12 @@ export default function LassoOutline({ lasso, viewport, size }) {
       `${(x * viewport.scale + viewport.x).toFixed(1)} ${(y * viewport.scale + viewport.y).toFixed(1)}`,
   );
   const pathData = `M${coordinates.join('L')}${isClosed ? 'Z' : ''}`;
+  const [marginX, marginY] = [viewport.x, viewport.y].map(Math.floor);
   const photoArea = {
-    x: viewport.x,
-    y: viewport.y,
-    width: size.width - 2 * viewport.x,
-    height: size.height - 2 * viewport.y,
+    x: marginX,
+    y: marginY,
+    width: size.width - 2 * marginX,
+    height: size.height - 2 * marginY,
   };
 
   return (
