@@ -8,7 +8,7 @@ import { createCellGrid, getMaskKind, MARKED, MIN_KEPT_ALPHA, VOID } from './cel
 const TARGET_CELL_COUNT = 45000;
 // Width of the background sampled around the lasso's bounds, as a fraction of their mean side.
 const CONTEXT_FRACTION = 0.08;
-// A lasso this near the frame, as a fraction of the photo's short side, counts as leaving the photo.
+// A lasso this near the frame, as a fraction of the photo's short side, counts as leaving it.
 const FRAME_SNAP_FRACTION = 0.015;
 
 /** Creates the cell grid for Auto, in the coordinates of `image`. Outside the lasso is MARKED. */

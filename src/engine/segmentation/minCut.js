@@ -190,7 +190,7 @@ function adoptOrphan(state, orphan) {
   }
 }
 
-/** Returns the distance from `startNode` to its root, or `nodeCount` if it descends from an orphan. */
+/** Returns the depth of `startNode` in its tree, or `nodeCount` if an ancestor is an orphan. */
 function getDepth(state, startNode) {
   const { arcHeads, parentArcs, depths, timestamps, time } = state;
   let depth = 0;

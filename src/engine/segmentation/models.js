@@ -6,7 +6,7 @@
 // - `minIslandFraction`: see `removeIslands`
 // - `cueWeights`: one weight per stage for each cue of regionCues.js and of the gesture's prior
 //
-// The weights are logistic regressions, fitted stage by stage on the quality benchmark's tuning
+// The cue weights are logistic regressions, fitted stage by stage on the quality benchmark's tuning
 // photos, with uneven lassos and strokes added, and on the same subjects composited over other
 // photos and over plain backdrops with shadows. They are only valid for the cues as defined.
 

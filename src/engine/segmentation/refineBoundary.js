@@ -19,13 +19,20 @@ const NODES_PER_SLICE = 2000;
 export function* refineBoundary(image, grid, cellLabels) {
   const labelMap = yield* createLabelMap(image, grid, cellLabels);
   const scoreColor = createLocalColorModel(grid, cellLabels);
-  let points = yield* findGridBoundary(grid, cellLabels);
-  for (const cellSize of getLevelCellSizes(grid.cellSize)) {
+
+  function* refineLevel(points, cellSize) {
     const band = yield* createBoundaryBand({ image, points, cellSize });
     const { scores, previousLabels } = yield* scoreBand({ image, labelMap, band, scoreColor });
     const labels = yield* cutBand(band, scores, previousLabels);
-    points = yield* paintBand({ image, labelMap, band, labels });
+    yield* paintBand({ image, labelMap, band, labels });
+    return yield* findBandBoundary({ image, labelMap, band, labels });
   }
+
+  let boundary = { innerPoints: yield* findGridBoundary(grid, cellLabels), rimPoints: [] };
+  for (const cellSize of getLevelCellSizes(grid.cellSize)) {
+    boundary = yield* refineLevel(boundary.innerPoints.concat(boundary.rimPoints), cellSize);
+  }
+  if (boundary.rimPoints.length > 0) yield* refineLevel(boundary.rimPoints, 1);
   return labelMap;
 }
 
@@ -68,28 +75,54 @@ function* scoreBand({ image, labelMap, band, scoreColor }) {
   return { scores, previousLabels };
 }
 
-/** Writes the band's labels to `labelMap` and returns the points of the new boundary. */
-function* paintBand({ image, labelMap, band, labels }) {
+function paintBand({ image, labelMap, band, labels }) {
   const { width, height } = image;
-  const { count, cellSize, lefts, tops, slots, nodeTable, tableWidth } = band;
-  const points = [];
-  yield* processInSlices(count, NODES_PER_SLICE, (start, end) => {
+  const { count, cellSize, lefts, tops } = band;
+  return processInSlices(count, NODES_PER_SLICE, (start, end) => {
     for (let node = start; node < end; node++) {
-      const label = labels[node];
       const left = lefts[node];
       const top = tops[node];
       const right = left + cellSize < width ? left + cellSize : width;
       const bottom = top + cellSize < height ? top + cellSize : height;
       for (let y = top; y < bottom; y++) {
-        labelMap.fill(label * SUBJECT_LABEL, y * width + left, y * width + right);
+        labelMap.fill(labels[node] * SUBJECT_LABEL, y * width + left, y * width + right);
       }
-      const leftNode = nodeTable[slots[node] - 1] - 1;
-      const upperNode = nodeTable[slots[node] - tableWidth] - 1;
+    }
+  });
+}
+
+/**
+ * Returns the new boundary as `innerPoints`, between two nodes, and as `rimPoints`, where the cut
+ * reached the rim of the band and may have left a speck beyond it.
+ */
+function* findBandBoundary({ image, labelMap, band, labels }) {
+  const { width, height } = image;
+  const { count, cellSize, lefts, tops, slots, nodeTable, tableWidth } = band;
+  const innerPoints = [];
+  const rimPoints = [];
+
+  function checkRim(label, x, y) {
+    if (x < 0 || x >= width || y < 0 || y >= height) return;
+    if (labelMap[y * width + x] === label * SUBJECT_LABEL) return;
+    // Four points widen the next band, so that it contains a whole speck.
+    rimPoints.push(x - 1, y - 1, x + 2, y - 1, x - 1, y + 2, x + 2, y + 2);
+  }
+
+  yield* processInSlices(count, 4 * NODES_PER_SLICE, (start, end) => {
+    for (let node = start; node < end; node++) {
+      const label = labels[node];
+      const slot = slots[node];
+      const leftNode = nodeTable[slot - 1] - 1;
+      const upperNode = nodeTable[slot - tableWidth] - 1;
       const isBoundary =
         (leftNode >= 0 && labels[leftNode] !== label) ||
         (upperNode >= 0 && labels[upperNode] !== label);
-      if (isBoundary) points.push(left, top);
+      if (isBoundary) innerPoints.push(lefts[node], tops[node]);
+      if (leftNode < 0) checkRim(label, lefts[node] - 1, tops[node]);
+      if (upperNode < 0) checkRim(label, lefts[node], tops[node] - 1);
+      if (nodeTable[slot + 1] === 0) checkRim(label, lefts[node] + cellSize, tops[node]);
+      if (nodeTable[slot + tableWidth] === 0) checkRim(label, lefts[node], tops[node] + cellSize);
     }
   });
-  return points;
+  return { innerPoints, rimPoints };
 }

@@ -16,13 +16,14 @@ import { GEODESIC_SCALE, weighBorders } from './regionBorders.js';
 const LOCAL_HISTOGRAM_DENSITY = 4;
 const MIN_HISTOGRAM_SPACING = 8;
 const DISTANCE_MIDPOINT = 0.75 * GEODESIC_SCALE;
+// See `diffuseValues`: the lower the fidelity, the farther a value spreads.
 const COLOR_FIDELITY = 0.01;
 const NEIGHBORHOOD_FIDELITY = 0.001;
 const SURE_SUBJECT_PROBABILITY = 0.85;
 // In clutter, the initial probability of a deep region is at least this.
 const MIN_DEEP_PROBABILITY = 0.6;
 
-/** Computes what does not depend on the labels. The result is the `scene` of the functions below. */
+/** Returns the `scene`: all measures of the regions that do not depend on their labels. */
 export function* analyzeScene(regions, { paletteSize, textureWeight }) {
   const { count, kinds, graph, unknownArea } = regions;
   const palette = yield* assignPaletteEntries(regions, paletteSize);

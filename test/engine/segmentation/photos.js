@@ -1,12 +1,16 @@
 import { drawBitmap } from '../../support/bitmaps.js';
 import { getNoise } from '../support/noise.js';
 
+// Hashing each pixel is slow under Jest.
 const NOISE_TABLE = Array.from({ length: 10007 }, (_, index) => getNoise(index, 0, 0));
 
 /** Draws `getColor(x, y)` with up to `grain` levels of noise added to each channel. */
 export function drawPhoto({ width, height }, getColor, grain = 6) {
   return drawBitmap(width, height, (x, y) =>
-    getColor(x, y).map((value, channel) => value + grain * NOISE_TABLE[(3 * (y * width + x) + channel) % NOISE_TABLE.length]),
+    getColor(x, y).map(
+      (value, channel) =>
+        value + grain * NOISE_TABLE[(3 * (y * width + x) + channel) % NOISE_TABLE.length],
+    ),
   );
 }
 
