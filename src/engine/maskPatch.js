@@ -13,20 +13,30 @@ const LITERAL = 0xc0;
 const KIND_BITS = 0xc0;
 const MAX_SHORT_LENGTH = 0x3f;
 
+// A literal run of one pixel.
+const MAX_BYTES_PER_PIXEL = 2;
+
 /** Returns the patch from `oldMask` to `newMask` over the disjoint `spans`. */
 export function createPatch({ oldMask, newMask, spans }) {
   const findOldRunEnd = createRunFinder(oldMask);
   const findNewRunEnd = createRunFinder(newMask);
-  const bytes = [];
+  const pixelCount = spans.reduce((count, { start, end }) => count + end - start, 0);
+  const bytes = new Uint8Array(MAX_BYTES_PER_PIXEL * pixelCount);
+  let byteCount = 0;
 
   function writeRun(kind, length) {
-    if (length <= MAX_SHORT_LENGTH) bytes.push(kind + length);
-    else bytes.push(kind, length >> 8, length & 255);
+    if (length <= MAX_SHORT_LENGTH) {
+      bytes[byteCount++] = kind + length;
+    } else {
+      bytes[byteCount++] = kind;
+      bytes[byteCount++] = length >> 8;
+      bytes[byteCount++] = length & 255;
+    }
   }
 
   /** Writes the pixels from `start` on that are partly kept in either mask. Returns their end. */
   function writeLiteralRun(start, spanEnd) {
-    const headerIndex = bytes.push(LITERAL) - 1;
+    const headerIndex = byteCount++;
     const end = Math.min(start + MAX_SHORT_LENGTH, spanEnd);
     let changedBits = 0;
     let index = start;
@@ -34,11 +44,11 @@ export function createPatch({ oldMask, newMask, spans }) {
       const oldValue = oldMask[index];
       const newValue = newMask[index];
       if ((oldValue === 0 || oldValue === 255) && (newValue === 0 || newValue === 255)) break;
-      bytes.push(oldValue ^ newValue);
+      bytes[byteCount++] = oldValue ^ newValue;
       changedBits |= oldValue ^ newValue;
     }
     bytes[headerIndex] = (changedBits === 0 ? UNCHANGED : LITERAL) + index - start;
-    if (changedBits === 0) bytes.length = headerIndex + 1;
+    if (changedBits === 0) byteCount = headerIndex + 1;
     return index;
   }
 
@@ -63,7 +73,7 @@ export function createPatch({ oldMask, newMask, spans }) {
   }
 
   spans.forEach(writeSpan);
-  return new Uint8Array(bytes);
+  return bytes.slice(0, byteCount);
 }
 
 /** Changes `mask` from the old state of `patch` to its new state, or back if `isReversed`. */

@@ -24,7 +24,7 @@ export function createMaskedImage(image, initialMask) {
   const imagePixels = getPixelWords(image);
   const subjectPixels = getPixelWords(subject);
   const findMaskRunEnd = createRunFinder(mask);
-  // 0 only for a block without a partly kept pixel. A search clears the flags that are out of date.
+  // 0 only for a block without a partly kept pixel. A search clears outdated flags.
   const partialBlocks = new Uint8Array((pixelCount >> BLOCK_SHIFT) + 1);
 
   function eraseSpan(start, end) {

@@ -5,6 +5,9 @@ export const MatchState = { MIXED: 0, ALL: 1, NONE: 2 };
 
 const { MIXED, ALL, NONE } = MatchState;
 
+// Testing fewer pixels than this costs less than looking up their tiles.
+const MIN_INDEXED_LENGTH = 16;
+
 /**
  * Searches rows within `columnRange`, skipping the tiles whose pixels all give the same answer.
  *
@@ -34,6 +37,7 @@ export function createRowScanner({ width, getColorBox }, matcher, columnRange) {
 
   function createSearch(skippedState, findPixel) {
     return function searchRow(y, start, end) {
+      if (end - start < MIN_INDEXED_LENGTH) return findPixel(start, end);
       const band = y >> INDEX_TILE_SHIFT;
       const tileRuns = tileRunsByBand[band] || classifyBand(band);
       const rowStart = y * width;

@@ -13,7 +13,7 @@ export const MAX_PAIR_COUNT = 32_000;
 const WIDE_WORK_PER_PAIR = 2;
 const MAX_WIDE_WORK_PER_CELL = 70;
 
-/** Returns those of `softCells`, from the end, whose full band would exceed the budget. */
+/** Spends the rest of the budget on `softCells` in their order, and returns those left over. */
 export function findCellsOverBudget(boundary, softCells, pairCounts) {
   let work = boundary.keptIndexes.length;
   return softCells.filter((cell) => {

@@ -54,8 +54,8 @@ function getPriority({ columnCount }, { hasErased, hasKept }, cell) {
 }
 
 /**
- * Returns the grid cells around `bounds` in which erased and kept pixels meet. The outlines of solid
- * areas come first and speckled areas last.
+ * Returns the grid cells around `bounds` in which erased and kept pixels meet. The outlines of
+ * solid areas come first and speckled areas last.
  */
 export function* findBoundaryCells(scene, bounds) {
   const { grid } = scene;

@@ -1,7 +1,7 @@
 import { processPairs } from './boundaryPairs.js';
 import { appendIndex, createIndexList } from './indexList.js';
 import { MIN_VISIBLE_PIXEL } from './pixelColors.js';
-import { processItems, processPixels } from './processItems.js';
+import { processItems } from './processItems.js';
 
 // Depth is the Euclidean distance to a pixel across the boundary, in fifths of a pixel.
 export const DEPTH_PER_PIXEL = 5;
@@ -21,16 +21,13 @@ const DEPTHS_BY_OFFSET = Uint8Array.from({ length: 256 }, (_, offset) => {
   return depth > 0 && depth <= MAX_DEPTH ? depth : MAX_DEPTH + 1;
 });
 
-// The search completes one strip of rows at a time, which keeps it and later passes in the cache.
-const ROWS_PER_STRIP = 64;
 const PIXELS_PER_SLICE = 6000;
 const BAND_CELLS_PER_SLICE = 25;
 
-/** Returns `searchFrom(seedIndexes)`, which spreads the seeds' offsets and adds to `band`. */
-function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets) {
+/** Spreads the offsets of the pixels in `queue`, and adds the pixels that they reach to `band`. */
+function* growBand({ width, height, pixels, mask, grid }, band, { offsets, queue }) {
   const { cells, isBandCell, isNarrowCell, depths } = band;
   const { getCellAt } = grid;
-  const queue = createIndexList();
 
   function updatePixel(index, offset, sign) {
     if ((mask[index] === 0 ? -1 : 1) !== sign || pixels[index] < MIN_VISIBLE_PIXEL) return;
@@ -72,14 +69,10 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets
     }
   }
 
-  return function* searchFrom(seedIndexes) {
-    queue.count = 0;
-    yield* processPixels(seedIndexes, (index) => appendIndex(queue, index));
-    for (let start = 0; start < queue.count; start += PIXELS_PER_SLICE) {
-      spreadOffsets(start);
-      yield;
-    }
-  };
+  for (let start = 0; start < queue.count; start += PIXELS_PER_SLICE) {
+    spreadOffsets(start);
+    yield;
+  }
 }
 
 /**
@@ -91,11 +84,10 @@ function createOffsetSearch({ width, height, pixels, mask, grid }, band, offsets
 export function* findEdgeBand(scene, boundary, isNarrowCell) {
   const depths = new Int8Array(scene.mask.length);
   const offsets = new Uint8Array(scene.mask.length);
-  const stripSize = ROWS_PER_STRIP * scene.width;
-  const strips = Array.from({ length: Math.ceil(depths.length / stripSize) }, () => []);
+  const queue = createIndexList();
 
   function addBoundaryPixel(index, offset, depth) {
-    if (depths[index] === 0) strips[(index / stripSize) | 0].push(index);
+    if (depths[index] === 0) appendIndex(queue, index);
     offsets[index] = offset;
     depths[index] = depth;
   }
@@ -107,9 +99,9 @@ export function* findEdgeBand(scene, boundary, isNarrowCell) {
   });
   const isBandCell = new Uint8Array(scene.grid.cellCount);
   const band = { cells: [], isBandCell, isNarrowCell, depths };
-  const searchFrom = createOffsetSearch(scene, band, offsets);
-  for (const seedIndexes of strips) yield* searchFrom(seedIndexes);
-  return { ...band, boundaryIndexes: [].concat(...strips) };
+  const boundaryCount = queue.count;
+  yield* growBand(scene, band, { offsets, queue });
+  return { ...band, boundaryIndexes: queue.items.subarray(0, boundaryCount) };
 }
 
 /** Calls `processPixel(index)` for each pixel of `band` in `cells` and yields between slices. */
