@@ -2,7 +2,7 @@ import { clamp } from '../../utils/clamp.js';
 import { BYTES_PER_PIXEL } from '../bitmap.js';
 import { getLassoBounds } from '../lasso.js';
 import { expandRect, getFullRect, intersectRects } from '../rect.js';
-import { createCellGrid, getMaskKind, MARKED, MIN_KEPT_ALPHA, VOID } from './cellGrid.js';
+import { createCellGrid, MARKED, MIN_KEPT_ALPHA, UNKNOWN, VOID } from './cellGrid.js';
 
 // Bounds the work before the boundary is refined, whatever the photo's size.
 const TARGET_CELL_COUNT = 45000;
@@ -12,7 +12,7 @@ const CONTEXT_FRACTION = 0.08;
 const FRAME_SNAP_FRACTION = 0.015;
 
 /** Creates the cell grid for Auto, in the coordinates of `image`. Outside the lasso is MARKED. */
-export function* createAutoGrid({ image, mask, source, cropPath }) {
+export function* createAutoGrid({ image, source, cropPath }) {
   const sourceRect = getFullRect(source);
   const bounds = cropPath ? getLassoBounds(cropPath, source) : sourceRect;
   const contextWidth = Math.ceil((CONTEXT_FRACTION * (image.width + image.height)) / 2);
@@ -22,13 +22,13 @@ export function* createAutoGrid({ image, mask, source, cropPath }) {
     bitmap: source,
     rect,
     cellSize: Math.max(1, Math.round(Math.sqrt(area / TARGET_CELL_COUNT))),
-    getKind: createClassifier({ image, mask, source, bounds }),
+    getKind: createClassifier({ image, source, bounds }),
   });
   return { ...grid, left: grid.left - bounds.left, top: grid.top - bounds.top };
 }
 
 /** Returns `getKind(x, y)` for source pixels. */
-function createClassifier({ image, mask, source, bounds }) {
+function createClassifier({ image, source, bounds }) {
   const { left, top, right, bottom } = bounds;
   const inset = Math.round(FRAME_SNAP_FRACTION * Math.min(source.width, source.height));
   const maxX = source.width - 1 - inset;
@@ -41,7 +41,7 @@ function createClassifier({ image, mask, source, bounds }) {
       const sourceAlpha = source.data[(y * source.width + x) * BYTES_PER_PIXEL + 3];
       return sourceAlpha < MIN_KEPT_ALPHA ? VOID : MARKED;
     }
-    return getMaskKind(mask[index]);
+    return UNKNOWN;
   }
 
   return function getKind(x, y) {

@@ -9,17 +9,17 @@ export function getCrossProduct(origin, first, second) {
 
 /** Returns the fraction of a polygon's convex hull that lies outside the polygon. */
 export function getConcavity(polygon) {
-  const hullArea = getArea(getConvexHull(polygon));
-  return hullArea > 0 ? Math.max(0, 1 - getArea(polygon) / hullArea) : 0;
+  const hullArea = getPolygonArea(getConvexHull(polygon));
+  return hullArea > 0 ? Math.max(0, 1 - getPolygonArea(polygon) / hullArea) : 0;
 }
 
-function getArea(polygon) {
+export function getPolygonArea(polygon) {
   const getFanArea = (index) => getCrossProduct(polygon[0], polygon[index], polygon[index + 1]) / 2;
   return Math.abs(sumValues(polygon.length - 1, getFanArea));
 }
 
 /** Andrew's monotone chain. */
-function getConvexHull(points) {
+export function getConvexHull(points) {
   const sorted = [...points].sort((first, second) => first.x - second.x || first.y - second.y);
   return [...getHalfHull(sorted), ...getHalfHull([...sorted].reverse())];
 }

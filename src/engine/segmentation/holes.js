@@ -1,4 +1,4 @@
-import { findComponents } from './regionComponents.js';
+import { findLabelComponents } from './regionComponents.js';
 
 // A hole stays if its cells' negated scores sum to this fraction of the area of the part around it.
 const MIN_EVIDENCE_FRACTION = 0.012;
@@ -7,8 +7,7 @@ const MIN_EVIDENCE_FRACTION = 0.012;
 export function fillHoles({ regions, isKnown }, labels, scores) {
   const { count, areas, graph } = regions;
   const { arcHeads } = graph;
-  const isJoined = (edge) => labels[arcHeads[2 * edge]] === labels[arcHeads[2 * edge + 1]];
-  const { roots, componentAreas } = findComponents(regions, isJoined);
+  const { roots, componentAreas } = findLabelComponents(regions, labels);
   const surroundingAreas = new Float32Array(count);
   for (let arc = 0; arc < 2 * graph.edgeCount; arc++) {
     if (labels[arcHeads[arc]] >= labels[arcHeads[arc ^ 1]]) continue;

@@ -19,3 +19,10 @@ export function findComponents({ count, areas, graph }, isJoined) {
   }
   return { roots, componentAreas };
 }
+
+/** Like `findComponents`, for the connected sets of regions with equal `labels`. */
+export function findLabelComponents(regions, labels) {
+  const { arcHeads } = regions.graph;
+  const isJoined = (edge) => labels[arcHeads[2 * edge]] === labels[arcHeads[2 * edge + 1]];
+  return findComponents(regions, isJoined);
+}

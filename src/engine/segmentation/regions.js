@@ -3,6 +3,7 @@ import { computeChamferDistances } from './chamferDistances.js';
 import { CHANNEL_COUNT } from './colorSampling.js';
 import { findRoot } from './disjointSets.js';
 import { createGraph, findOrAddEdge } from './graph.js';
+import { tabulateValues } from './numeric.js';
 import { findSuperpixels } from './superpixels.js';
 
 export const NO_REGION = -1;
@@ -22,6 +23,12 @@ export function* createRegions(grid, targetArea) {
   const borders = yield* measureBorders(grid, numbering, linkContrasts);
   const gridSize = { width: grid.width, height: grid.height };
   return { ...numbering, ...interiors, ...borders, meanContrast, gridSize };
+}
+
+/** Converts one label per region to one label per cell. */
+export function getCellLabels({ cellRegions }, labels) {
+  const getLabel = (cell) => (cellRegions[cell] === NO_REGION ? 0 : labels[cellRegions[cell]]);
+  return tabulateValues(cellRegions.length, getLabel, Uint8Array);
 }
 
 function* numberRegions(grid, sets) {

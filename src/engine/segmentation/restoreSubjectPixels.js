@@ -3,7 +3,7 @@ import { processInSlices } from '../slices.js';
 import { isSelectionFlat } from './flatSelection.js';
 import { labelRegions } from './labelRegions.js';
 import { refineBoundary } from './refineBoundary.js';
-import { createRegions } from './regions.js';
+import { createRegions, getCellLabels } from './regions.js';
 import { createStrokeGrid } from './strokeGrid.js';
 import { SURE_CORE_RATIO, tracePathRegion, visitRegionSpans } from './strokePath.js';
 import { createStrokePrior } from './strokePrior.js';
@@ -18,16 +18,21 @@ const ROWS_PER_SLICE = 256;
  */
 export function* restoreSubjectPixels({ image, mask, previousMask, bounds, points, radius }) {
   if (yield* isSelectionFlat({ image, mask, previousMask, bounds, points })) return;
-  const grid = yield* createStrokeGrid({ image, previousMask, points, radius });
-  const regions = yield* createRegions(grid, REGION_AREA);
-  if (regions.unknownArea === 0) return;
-  const prior = yield* createStrokePrior({ grid, regions, radius });
-  const cellLabels = yield* labelRegions(regions, prior);
-  if (!cellLabels) return;
-  const labelMap = yield* refineBoundary(image, grid, cellLabels);
+  const { grid, regions, prior } = yield* prepareStroke({ image, previousMask, points, radius });
+  const labels = yield* labelRegions(regions, prior);
+  if (!labels) return;
+  const labelMap = yield* refineBoundary(image, grid, getCellLabels(regions, labels));
   const sureCore = yield* tracePathRegion(points, SURE_CORE_RATIO * radius, image);
   visitRegionSpans(sureCore, image.width, (start, end) => labelMap.fill(0, start, end));
   yield* restoreLabeledPixels({ image, mask, previousMask, bounds }, labelMap);
+}
+
+/** Returns the cell `grid` of a stroke, and the `regions` and `prior` for `labelRegions`. */
+export function* prepareStroke({ image, previousMask, points, radius }) {
+  const grid = yield* createStrokeGrid({ image, previousMask, points, radius });
+  const regions = yield* createRegions(grid, REGION_AREA);
+  const prior = yield* createStrokePrior({ grid, regions, radius });
+  return { grid, regions, prior };
 }
 
 function restoreLabeledPixels({ image, mask, previousMask, bounds }, labelMap) {

@@ -1,12 +1,13 @@
 import { createAutoGrid } from './autoGrid.js';
 import { MARKED } from './cellGrid.js';
+import { findErasedRegions, markErasedBackground } from './erasedRegions.js';
 import { createFramePrior, markFrameBackground } from './framePrior.js';
 import { labelRegions } from './labelRegions.js';
 import { createLassoPrior } from './lassoPrior.js';
 import { sumValues } from './numeric.js';
 import { reportProgress } from './progress.js';
 import { refineBoundary } from './refineBoundary.js';
-import { createRegions } from './regions.js';
+import { createRegions, getCellLabels } from './regions.js';
 
 // About two thirds of this count result. More regions cost time and gain little accuracy.
 const TARGET_REGION_COUNT = 3600;
@@ -16,19 +17,38 @@ const MIN_EXCLUDED_FRACTION = 0.02;
 
 /**
  * Finds the subject inside a lasso, or inside the frame if `cropPath` is null. `image` is `source`
- * cropped to `cropPath`, and pixels that `mask` erases count as background. Yields progress from 0
- * to 1. Returns 255 for each subject pixel of `image` and 0 for the others, or null if there is no
- * subject.
+ * cropped to `cropPath`. Large areas that `mask` erases count as background; small ones may be
+ * labeled subject. Yields progress from 0 to 1. Returns 255 for each subject pixel of `image` and 0
+ * for the others, or null if there is no subject.
  */
 export function* segmentSubject({ image, mask, source, cropPath }) {
-  const grid = yield* reportProgress(createAutoGrid({ image, mask, source, cropPath }), 0, 0.1);
+  const { grid, regions, prior } = yield* reportProgress(
+    prepareAuto({ image, source, cropPath }),
+    0,
+    0.3,
+  );
+  const labeling = labelMaskedRegions({ image, mask, grid, regions, prior });
+  const labels = yield* reportProgress(labeling, 0.3, 0.6);
+  if (!labels) return null;
+  return yield* reportProgress(refineBoundary(image, grid, getCellLabels(regions, labels)), 0.6, 1);
+}
+
+/** Returns the cell `grid` for Auto, and the `regions` and `prior` for `labelRegions`. */
+export function* prepareAuto({ image, source, cropPath }) {
+  const grid = yield* createAutoGrid({ image, source, cropPath });
   const regionArea = Math.max(MIN_REGION_AREA, grid.kinds.length / TARGET_REGION_COUNT);
-  const regions = yield* reportProgress(createRegions(grid, regionArea), 0.1, 0.3);
-  if (regions.unknownArea === 0) return null;
-  const prior = yield* reportProgress(createPrior({ grid, regions, cropPath, source }), 0.3, 0.32);
-  const cellLabels = yield* reportProgress(labelRegions(regions, prior), 0.32, 0.6);
-  if (!cellLabels) return null;
-  return yield* reportProgress(refineBoundary(image, grid, cellLabels), 0.6, 1);
+  const regions = yield* createRegions(grid, regionArea);
+  const prior = yield* createPrior({ grid, regions, cropPath, source });
+  return { grid, regions, prior };
+}
+
+function* labelMaskedRegions({ image, mask, grid, regions, prior }) {
+  const labels = yield* labelRegions(regions, prior);
+  const isErased = yield* findErasedRegions({ image, mask, grid, regions });
+  // If no subject was found, an erased area is measured against the whole photo.
+  const subjectLabels = labels ?? new Uint8Array(regions.count).fill(1);
+  const markedRegions = markErasedBackground(regions, subjectLabels, isErased);
+  return markedRegions ? yield* labelRegions(markedRegions, prior) : labels;
 }
 
 function* createPrior({ grid, regions, cropPath, source }) {

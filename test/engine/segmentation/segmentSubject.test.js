@@ -113,6 +113,33 @@ describe.each(GESTURES)('after %s', (_, cropPath) => {
     expect(measureError(createInput(source, cropPath), isInDisc)).toBe(0);
   });
 
+  test('keeps a part of the subject whose edge a stroke erased', () => {
+    const source = drawPhoto(SIZE, (x, y) => {
+      if (!isInDisc(x, y)) return BACKDROPS.plain();
+      return y < 95 ? [240, 200, 30] : SUBJECT_COLOR;
+    });
+    const { left, top } = cropPath ? getLassoBounds(cropPath, source) : getFullRect(source);
+    const input = createInput(
+      source,
+      cropPath,
+      (x, y) => getLength(left + x - 160, top + y - 58) < 20,
+    );
+
+    expect(measureError(input, isInDisc)).toBeLessThan(0.005);
+  });
+
+  test('returns the same labels when the mask is its previous result', () => {
+    const source = drawPhoto(SIZE, (x, y) =>
+      getTextureColor(isInDisc(x, y) ? [110, 100, 50] : [60, 110, 50], x, y),
+    );
+    const input = createInput(source, cropPath);
+    const firstLabels = runGenerator(segmentSubject(input));
+
+    const secondLabels = runGenerator(segmentSubject({ ...input, mask: firstLabels }));
+
+    expect(secondLabels.filter((label, index) => label !== firstLabels[index])).toHaveLength(0);
+  });
+
   test('yields increasing progress between 0 and 1', () => {
     const progress = [0, ...segmentSubject(createInput(drawSubject(isInDisc), cropPath)), 1];
 
