@@ -67,6 +67,14 @@ test('the subject cannot be dragged off the background', async ({ app }) => {
   await canvas.expectColor([470, 240], SUBJECT_COLOR);
 });
 
+test('returning to the Gallery tab brings its photo back', async ({ app }) => {
+  const canvas = await openBackgroundWithPhoto(app);
+
+  await app.pressControls('Color', 'Gallery');
+
+  await canvas.expectColor([10, 10], BACKGROUND_COLOR);
+});
+
 test('Reset position puts the subject back', async ({ app }) => {
   const canvas = await openBackgroundWithPhoto(app);
   await canvas.drawStroke([BACKGROUND_CENTER, [100, 100]]);

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { LASSO, openCrop, openEditorWithLasso, openEditorWithWallErased } from './support/flows.js';
-import { WALL_PHOTO, WALL_POINT } from './support/photos.js';
+import { SUBJECT_COLOR, WALL_PHOTO, WALL_POINT } from './support/photos.js';
 import { countDifferentPixels } from './support/pixels.js';
 
 test('Redo path discards the traced loop', async ({ app }) => {
@@ -11,6 +11,21 @@ test('Redo path discards the traced loop', async ({ app }) => {
   await app.pressControls('Redo path');
 
   expect(countDifferentPixels(await canvas.captureBitmap(), untraced)).toBe(0);
+});
+
+test('a reversed loop inside the path is not dimmed', async ({ app }) => {
+  const canvas = await openCrop(app);
+  const innerLoop = [
+    [200, 120],
+    [160, 80],
+    [120, 120],
+    [160, 160],
+    [200, 120],
+  ];
+
+  await canvas.drawStroke([...LASSO, LASSO[0], ...innerLoop]);
+
+  await canvas.expectColor([150, 110], SUBJECT_COLOR);
 });
 
 test('Re-crop warns, then starts from the source with a new mask', async ({ app, page }) => {

@@ -9,7 +9,7 @@ export const WALL_COLOR = [40, 90, 200];
 export const WALL_POINT = [40, 120];
 export const SUBJECT_COLOR = [200, 120, 60];
 export const SUBJECT_CENTER = [160, 120];
-export const SUBJECT_RADIUS = 60;
+const SUBJECT_RADIUS = 60;
 export const BACKGROUND_COLOR = [30, 160, 90];
 
 export function isOnSubject(x, y) {
@@ -21,7 +21,7 @@ export function drawPhoto(getColor) {
 }
 
 /** Draws the subject, an orange disc, in front of the colors of `getWallColor(x, y)`. */
-export function drawSubjectPhoto(getWallColor) {
+function drawSubjectPhoto(getWallColor) {
   return drawPhoto((x, y) => (isOnSubject(x, y) ? SUBJECT_COLOR : getWallColor(x, y)));
 }
 

@@ -1,17 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useRepeatedPressCheck } from './useRepeatedPressCheck.js';
 
-/** Returns the Save and Share actions for `exportOptions`; see createExporter. */
-export function useExportActions(exporter, exportOptions) {
+/** Returns the Export screen's commands, and `trimRect`, which is null while trimming is off. */
+export function useExportActions(exporter, format) {
   const feedback = useFeedback();
   const isRepeatedPress = useRepeatedPressCheck();
+  const [trimRect, setTrimRect] = useState(null);
+  const exportOptions = { format, isTrimmed: trimRect !== null };
 
   // The "Saved" toast does not follow the user to the next screen.
   useEffect(() => feedback.dismissToast, [feedback]);
 
+  function setTrimmed(isTrimmed) {
+    if (isTrimmed) feedback.runTask('export', () => setTrimRect(exporter.getVisibleBounds()));
+    else setTrimRect(null);
+  }
+
   async function savePicture() {
-    if (isRepeatedPress('save')) return;
+    if (isRepeatedPress(`save-${format}-${exportOptions.isTrimmed}`)) return;
     feedback.clearDeniedPermission();
     await feedback.runTask('export', async () => {
       await exporter.saveFile(await exporter.prepareFile(exportOptions));
@@ -31,5 +38,5 @@ export function useExportActions(exporter, exportOptions) {
     }
   }
 
-  return { savePicture, sharePicture };
+  return { trimRect, setTrimmed, savePicture, sharePicture };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useServices } from '../context/ServicesContext.js';
-import { takePendingPhoto } from '../services/photoImport.js';
+import { takePendingPhoto } from '../services/photoPicking.js';
 
 /** On mount, calls `onPendingPhoto({ asset, projectId })` if a pick outlived the previous run. */
 export function usePendingPhoto(onPendingPhoto) {

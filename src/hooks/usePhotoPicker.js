@@ -1,6 +1,6 @@
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useServices } from '../context/ServicesContext.js';
-import { pickPhoto } from '../services/photoImport.js';
+import { pickPhoto } from '../services/photoPicking.js';
 import { useRepeatedPressCheck } from './useRepeatedPressCheck.js';
 
 /**

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { DOUBLE_TAP_INTERVAL_MS } from '../utils/doubleTap.js';
 
 /** Returns `isRepeatedPress(buttonId)`, which is true for the second tap of a double tap. */
 export function useRepeatedPressCheck() {

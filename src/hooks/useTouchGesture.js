@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useProjects } from '../context/ProjectsContext.js';
+import { isSecondTapOfButtonPress } from '../utils/doubleTap.js';
 import { createTouchTracker } from '../utils/touchTracker.js';
 import { useObservable } from './useObservable.js';
 
@@ -39,6 +40,7 @@ export function useTouchGesture(handler) {
   const { session } = useProjects();
   const [trackTouches] = useState(createTouchTracker);
   const handleTouches = useLatestCallback((phase, changedTouches) => {
+    if (phase === 'down' && changedTouches.some(isSecondTapOfButtonPress)) return;
     try {
       const touchCount = trackTouches(handler, phase, changedTouches);
       session.setTouching(touchCount > 0);

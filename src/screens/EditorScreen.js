@@ -68,10 +68,9 @@ export default function EditorScreen({ navigation }) {
 
   return (
     <Page isCovered={overlay !== null}>
-      <Header title={t('editor.title')}>
+      <Header title={t('editor.title')} isBackDisabled={isAdjusting}>
         <PillButton
           variant="panel"
-
           label={t('editor.recrop')}
           disabled={isAdjusting}
           onPress={() => openOverlay('recrop')}

@@ -1,6 +1,6 @@
 // Previews the result, and saves or shares it.
 
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import CanvasArea from '../components/canvas/CanvasArea.js';
@@ -15,7 +15,6 @@ import PillButton from '../components/common/PillButton.js';
 import SwitchRow from '../components/common/SwitchRow.js';
 import FormatSegments from '../components/export/FormatSegments.js';
 import { useProjects } from '../context/ProjectsContext.js';
-import { findVisibleBounds } from '../engine/subjectBounds.js';
 import { useExportActions } from '../hooks/useExportActions.js';
 import { getSceneSize } from '../render/scene.js';
 import { getRectSize } from '../utils/size.js';
@@ -23,15 +22,12 @@ import { getRectSize } from '../utils/size.js';
 export default function ExportScreen({ navigation }) {
   const { t } = useTranslation();
   const { session } = useProjects();
-  const { background, backgroundImage, cutout } = session.state.get();
+  const { background, backgroundImage } = session.state.get();
   const isTransparent = background.kind === 'none';
   const [format, setFormat] = useState(backgroundImage ? 'jpeg' : 'png');
-  const [isTrimmed, setIsTrimmed] = useState(false);
-  const { savePicture, sharePicture } = useExportActions(session.exporter, { format, isTrimmed });
-
-  const trimRect = useMemo(
-    () => (isTrimmed ? findVisibleBounds(cutout.getSubject()) : null),
-    [isTrimmed, cutout],
+  const { trimRect, setTrimmed, savePicture, sharePicture } = useExportActions(
+    session.exporter,
+    format,
   );
   const exportSize = trimRect ? getRectSize(trimRect) : getSceneSize(session.getScene());
 
@@ -64,9 +60,9 @@ export default function ExportScreen({ navigation }) {
           <SwitchRow
             label={t('export.trim')}
             detail={t('export.trimDetail')}
-            value={isTrimmed}
+            value={trimRect !== null}
             isCompact
-            onChange={setIsTrimmed}
+            onChange={setTrimmed}
           />
         )}
         <AppButton

@@ -17,6 +17,13 @@ export function getViewport(imageSize, canvasSize, camera = FIT_CAMERA) {
   };
 }
 
+export function toCanvasPoint(viewport, imagePoint) {
+  return {
+    x: imagePoint.x * viewport.scale + viewport.x,
+    y: imagePoint.y * viewport.scale + viewport.y,
+  };
+}
+
 export function toImagePoint(viewport, canvasPoint) {
   return {
     x: (canvasPoint.x - viewport.x) / viewport.scale,

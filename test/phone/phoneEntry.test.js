@@ -55,6 +55,19 @@ test('leaving the foreground stores an edit at once', async () => {
   expect(await readStoredMaskCorner()).toBe(0);
 });
 
+test('the second tap of a double tap on a button does not edit the photo', async () => {
+  await openEditor();
+  const now = jest.spyOn(performance, 'now').mockReturnValue(0);
+  fireEvent(screen.getByLabelText('Magic Tap'), 'pressOut', {
+    nativeEvent: { pageX: 40, pageY: 90 },
+  });
+
+  await tapCanvas({ ...WALL_POINT, absoluteX: 44, absoluteY: 92 });
+
+  now.mockRestore();
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+});
+
 test('Open Settings opens the system settings after a denial', async () => {
   fakeDevice.permissions.camera = 'denied';
   await launchApp();

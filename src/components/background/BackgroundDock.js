@@ -1,4 +1,4 @@
-// The five background tabs and the selected tab's panel. Selecting a tab applies it.
+// The five background tabs and the selected tab's panel. Selecting a tab applies its last choice.
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,8 @@ export default function BackgroundDock({ session, hasImage }) {
   const { kind } = useObservable(session.state, 'background');
   const lastBundledId = useObservable(session.state, 'lastBundledId');
   const lastPhoto = useObservable(session.state, 'lastPhoto');
-  const [tab, setTab] = useState(kind === 'image' ? 'gallery' : kind);
+  const [lastPhotoTab, setLastPhotoTab] = useState(lastPhoto ? 'gallery' : null);
+  const [tab, setTab] = useState(kind === 'image' ? lastPhotoTab : kind);
 
   function selectBundled(bundledId) {
     runTask('background', () => session.setBundledBackground(bundledId));
@@ -40,7 +41,11 @@ export default function BackgroundDock({ session, hasImage }) {
 
   async function selectPhoto(source) {
     const asset = await choosePhoto(source);
-    if (asset) runTask('import', () => session.importBackgroundPhoto(asset));
+    if (!asset) return;
+    runTask('import', async () => {
+      await session.importBackgroundPhoto(asset);
+      setLastPhotoTab(source);
+    });
   }
 
   function restorePhoto() {
@@ -53,6 +58,7 @@ export default function BackgroundDock({ session, hasImage }) {
     if (nextTab === 'none') session.clearBackground();
     else if (nextTab === 'color') session.setBackgroundColor(session.state.get().lastColor);
     else if (nextTab === 'bundled') selectBundled(lastBundledId);
+    else if (nextTab === lastPhotoTab && kind !== 'image') restorePhoto();
     else selectPhoto(nextTab);
   }
 
@@ -68,15 +74,7 @@ export default function BackgroundDock({ session, hasImage }) {
     if (tab === 'color') return <ColorPanel session={session} />;
     if (tab === 'bundled')
       return <BundledPanel selectedId={lastBundledId} onSelect={selectBundled} />;
-    const canRestore = lastPhoto !== null && kind !== 'image';
-    return (
-      <PhotoPanel
-        source={tab}
-        icon={TAB_ICONS[tab]}
-        onPick={() => selectPhoto(tab)}
-        onRestore={canRestore ? restorePhoto : null}
-      />
-    );
+    return <PhotoPanel source={tab} icon={TAB_ICONS[tab]} onPick={() => selectPhoto(tab)} />;
   }
 
   return (

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../../constants/theme.js';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, TEXT_STYLES } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -79,8 +79,8 @@ const createStyles = ({ colors }) => ({
     borderColor: colors.strongLine,
     backgroundColor: colors.panel,
     color: colors.text,
-    fontFamily: FONTS.semiBold,
-    fontSize: 14,
+    fontFamily: TEXT_STYLES.label.fontFamily,
+    fontSize: TEXT_STYLES.label.fontSize,
   },
   invalid: { borderColor: colors.danger },
 });

@@ -9,6 +9,7 @@ import {
 } from '../../constants/theme.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { recordButtonPress } from '../../utils/doubleTap.js';
 import Icon from './Icon.js';
 
 const VARIANT_COLORS = {
@@ -39,6 +40,7 @@ export default function AppButton({
       textColor={colors[text]}
       disabled={disabled}
       onPress={onPress}
+      onPressOut={recordButtonPress}
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
       style={[
         styles.button,
@@ -57,7 +59,6 @@ export default function AppButton({
 
 const createStyles = ({ shadows }) => ({
   button: { borderRadius: 12, borderWidth: 1 },
-
   large: { borderRadius: 16, boxShadow: shadows.glow },
   disabled: { opacity: DISABLED_OPACITY },
   content: { minHeight: MIN_TOUCH_SIZE },

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { CONTENT_COLUMN, GUTTER, TRANSITION_DURATION_MS } from '../../constants/
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 
+/** Dragging the header down by this many points closes the sheet. */
+const DISMISS_DISTANCE = 40;
 const NO_SCRIM_THEME = { colors: { backdrop: 'transparent' } };
 const OFFSCREEN = { transform: [{ translateY: 320 }] };
 const SLIDE = {
@@ -35,7 +37,7 @@ export default function BottomSheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height * maxHeightFraction;
   const styles = useStyles(createStyles);
-  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onDismiss);
+  const swipeDown = Gesture.Pan().activeOffsetY(DISMISS_DISTANCE).runOnJS(true).onStart(onDismiss);
   return (
     <Portal>
       <Modal

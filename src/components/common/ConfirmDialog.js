@@ -56,7 +56,6 @@ export default function ConfirmDialog({
 const createStyles = ({ shadows }) => ({
   dialog: {
     alignSelf: 'center',
-
     borderRadius: 20,
     boxShadow: shadows.floating,
   },

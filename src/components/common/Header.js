@@ -8,7 +8,7 @@ import { GUTTER, HEADER_HEIGHT } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
-export default function Header({ title, children }) {
+export default function Header({ title, isBackDisabled = false, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -16,6 +16,7 @@ export default function Header({ title, children }) {
       <IconButton
         icon="chevron-back"
         label={t('common.back')}
+        disabled={isBackDisabled}
         onPress={() => navigation.goBack()}
       />
       <AppText

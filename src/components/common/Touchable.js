@@ -2,6 +2,7 @@
 
 import { Pressable, StyleSheet } from 'react-native';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY } from '../../constants/theme.js';
+import { recordButtonPress } from '../../utils/doubleTap.js';
 
 /** The accessibility props that express `isSelected`, by role. */
 const SELECTION_PROPS = {
@@ -27,6 +28,7 @@ export default function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPressOut={recordButtonPress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -16,7 +16,7 @@ import PictureView from '../canvas/PictureView.js';
 import TouchSurface from '../canvas/TouchSurface.js';
 import BrushCursor from './BrushCursor.js';
 
-const GHOST_ADJUSTMENTS = { ...DEFAULT_ADJUSTMENTS, opacity: 25 };
+const ERASED_PREVIEW_ADJUSTMENTS = { ...DEFAULT_ADJUSTMENTS, opacity: 25 };
 /** From this zoom on, image pixels are drawn as sharp squares. */
 const CRISP_ZOOM = 5;
 
@@ -48,7 +48,10 @@ export default function EditorCanvas({
   function createPreview() {
     const scenes = [{ ...session.getScene(), ...NO_BACKGROUND, adjustments }];
     if (tool === 'fill') {
-      scenes.unshift({ ...createPlainScene(cutout.workingTiles), adjustments: GHOST_ADJUSTMENTS });
+      scenes.unshift({
+        ...createPlainScene(cutout.workingTiles),
+        adjustments: ERASED_PREVIEW_ADJUSTMENTS,
+      });
     }
     const solidColor = PHOTO_COLORS[backdrop];
     return {

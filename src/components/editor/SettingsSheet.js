@@ -63,7 +63,6 @@ const createStyles = ({ colors }) => ({
   close: { marginLeft: -4 },
   preview: {
     height: BRUSH_SIZE_RANGE.max + 12,
-
     marginBottom: 16,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,6 @@
 import { DEFAULT_BACKGROUND } from '../../constants/defaults.js';
 import { MAX_EXPORT_SIDE } from '../../constants/limits.js';
 import { decodeImage } from '../../render/codecs.js';
-import { importPhoto } from '../photoImport.js';
 import { loadBundledImage } from './projectContent.js';
 
 /** Returns the session's commands that change the background. */
@@ -26,7 +25,7 @@ export function createBackgroundActions({ services, state, updateResult }) {
   }
 
   async function importBackgroundPhoto(asset) {
-    setBackgroundPhoto(await importPhoto(services, asset, MAX_EXPORT_SIDE));
+    setBackgroundPhoto(await services.images.normalizeImage(asset, MAX_EXPORT_SIDE));
   }
 
   return {

@@ -1,5 +1,5 @@
-import { findVisibleBounds } from '../../engine/subjectBounds.js';
 import { encodeScene } from '../../render/encodeScene.js';
+import { findSceneBounds } from '../../render/findSceneBounds.js';
 import { AppError, ErrorCode } from '../../utils/AppError.js';
 import { buildScene } from './buildScene.js';
 
@@ -21,20 +21,23 @@ function createFileName(extension) {
 export function createExporter({ services, state, onExported }) {
   let cache = { key: null, file: null };
 
+  /** Returns the rect that trimming keeps. Throws if nothing is visible. */
+  function getVisibleBounds() {
+    const bounds = findSceneBounds(buildScene(state.get()));
+    if (!bounds) throw new AppError(ErrorCode.EMPTY_SUBJECT, 'Every subject pixel has alpha=0');
+    return bounds;
+  }
+
   /**
    * Returns the export file, which is encoded again only if the picture or the options changed.
    * `format` is 'png' or 'jpeg'. `isTrimmed` applies to a picture without a background.
    */
   async function prepareFile({ format, isTrimmed = false }) {
     state.get().cutout.finishEdits();
-    const { cutout, adjustments, resultRevision } = state.get();
-    const key = [resultRevision, format, isTrimmed].join();
+    const key = [state.get().resultRevision, format, isTrimmed].join();
     if (key === cache.key) return cache.file;
 
-    const visibleBounds = findVisibleBounds(cutout.getSubject());
-    if (!visibleBounds || adjustments.opacity === 0) {
-      throw new AppError(ErrorCode.EMPTY_SUBJECT, 'Every pixel of the subject has alpha=0');
-    }
+    const visibleBounds = getVisibleBounds();
     const trimRect = isTrimmed ? visibleBounds : null;
     const bytes = encodeScene(buildScene(state.get()), { format, trimRect });
     const { extension, mimeType } = FILE_TYPES[format];
@@ -53,5 +56,5 @@ export function createExporter({ services, state, onExported }) {
     onExported();
   }
 
-  return { prepareFile, saveFile, shareFile };
+  return { getVisibleBounds, prepareFile, saveFile, shareFile };
 }

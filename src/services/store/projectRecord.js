@@ -69,8 +69,9 @@ const recordSchema = v.pipe(
     status: v.picklist(['cropping', 'editing', 'ready']),
   }),
   v.check(
-    ({ status, workingUri }) => status === 'cropping' || workingUri !== null,
-    'workingUri must be set unless status is "cropping"',
+    ({ status, workingUri, maskUri }) =>
+      status === 'cropping' || (workingUri !== null && maskUri !== null),
+    'workingUri and maskUri must be set unless status is "cropping"',
   ),
 );
 

@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 import { deviceServices } from '../../../src/services/device/index.js';
-import { importPhoto } from '../../../src/services/photoImport.js';
 import { drawBitmap } from '../../support/bitmaps.js';
 import { fakeDevice } from '../../support/nativeModules/fakeDevice.js';
 
@@ -16,5 +15,5 @@ export function drawPhoto(width, height, getColor) {
 export async function importBytes(bytes, reportedSize = { width: 1, height: 1 }) {
   fakeDevice.nextPick = { bytes, ...reportedSize };
   const asset = await deviceServices.picker.pickImage('gallery');
-  return importPhoto(deviceServices, asset, MAX_SIDE);
+  return deviceServices.images.normalizeImage(asset, MAX_SIDE);
 }

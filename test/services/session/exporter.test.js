@@ -1,8 +1,9 @@
 import sharp from 'sharp';
+import { DEFAULT_ADJUSTMENTS } from '../../../src/constants/defaults.js';
 import { ErrorCode } from '../../../src/utils/AppError.js';
 import { drawBitmap, getPixel } from '../../support/bitmaps.js';
 import { exportBitmap, startProject, tapColor } from '../../support/sessionHarness.js';
-import { drawSquarePhoto, ERASED, SQUARE, WALL_POINT } from '../../support/squarePhoto.js';
+import { drawSquarePhoto, ERASED, SQUARE, WALL, WALL_POINT } from '../../support/squarePhoto.js';
 
 const PNG = { format: 'png' };
 
@@ -46,6 +47,34 @@ test('trimming crops the file to the subject', async () => {
   const exported = await exportBitmap(session, { format: 'png', isTrimmed: true });
 
   expect(exported).toEqual(drawBitmap(40, 40, () => SQUARE));
+});
+
+describe('with a thin line that Smooth removes', () => {
+  async function startSmoothedCutout(photo) {
+    const withLine = drawBitmap(100, 80, (x, y) =>
+      x === 90 && y > 10 && y < 70 ? SQUARE : getPixel(photo, x, y),
+    );
+    const { session } = await startProject(withLine);
+    tapColor(session, WALL_POINT);
+    session.setAdjustments({ ...DEFAULT_ADJUSTMENTS, smooth: 5 });
+    return session;
+  }
+
+  test('trimming ignores the line', async () => {
+    const session = await startSmoothedCutout(drawSquarePhoto());
+
+    const exported = await exportBitmap(session, { format: 'png', isTrimmed: true });
+
+    expect(exported).toMatchObject({ width: 40, height: 40 });
+  });
+
+  test('a picture of only the line is refused', async () => {
+    const session = await startSmoothedCutout(drawSquarePhoto(WALL));
+
+    await expect(session.exporter.prepareFile(PNG)).rejects.toMatchObject({
+      code: ErrorCode.EMPTY_SUBJECT,
+    });
+  });
 });
 
 test('an entirely erased picture is refused', async () => {

@@ -1,4 +1,4 @@
-import { pickPhoto, takePendingPhoto } from '../../src/services/photoImport.js';
+import { pickPhoto, takePendingPhoto } from '../../src/services/photoPicking.js';
 import { ErrorCode } from '../../src/utils/AppError.js';
 import { createMemoryServices } from '../support/memoryServices.js';
 import { mockConsoleWarn } from './store/storeHarness.js';

@@ -37,11 +37,3 @@ export async function takePendingPhoto({ storage, picker }) {
   const asset = await picker.getPendingImage();
   return asset && { asset, ...v.parse(pendingPickTextSchema, text) };
 }
-
-/**
- * Returns `asset` as an upright PNG, at most `maxSide` pixels long. Its only metadata is a color
- * profile, which src/render/codecs.js converts to sRGB. An asset can be imported once.
- */
-export function importPhoto({ images }, asset, maxSide) {
-  return images.normalizeImage(asset, maxSide);
-}
