@@ -30,9 +30,9 @@ function* limitToPreviousMask(scene, band) {
  * Gives the boundary of a selection soft alpha: by sampling along edge ramps (Wang and Cohen, 2007)
  * where it is solid, and from a local linear color model (Levin, Lischinski and Weiss, 2008) where
  * it is hairy. `mask` must equal `previousMask` with the selection, which lies inside `bounds`, set
- * to 0. Writes to `mask` only within 8 px of the boundary and never above `previousMask`. A boundary
- * beyond the work budget stays binary where it is most speckled. Yields between slices of work, and
- * returns rects that cover the changes.
+ * to 0. Writes to `mask` only within 8 px of the boundary and never above `previousMask`.
+ * A boundary beyond the work budget stays binary where it is most speckled. Yields between slices
+ * of work, and returns rects that cover the changes.
  */
 export function* refineEdges({ image, mask, previousMask, bounds }) {
   const { width, height } = image;
