@@ -6,8 +6,9 @@ import { findMinCut } from './minCut.js';
 
 // Integer capacity of one unit of log odds.
 const CAPACITY_SCALE = 32;
-// Cost in log odds of separating two adjacent cells: of any colors, and added for equal colors.
+// Cost in log odds of separating any two adjacent cells.
 const BASE_SMOOTHNESS = 0.15;
+// Cost added if their colors are equal.
 const CONTRAST_SMOOTHNESS = 3;
 // Multiple of the band's mean squared contrast at which the added cost falls to a quarter.
 const CONTRAST_SCALE = 0.25;
@@ -17,7 +18,8 @@ const OUTER_NEIGHBOR_COST = 1;
 const MIN_PART_AREA = 24;
 
 const NODES_PER_SLICE = 2000;
-const EDGES_PER_SLICE = 24000;
+// For loops over nodes or edges that visit no neighbors.
+const ITERATIONS_PER_SLICE = 24000;
 // Right, down and the two lower diagonals.
 const DIRECTION_COUNT = 4;
 
@@ -30,11 +32,11 @@ export function* cutBand(band, scores, previousLabels) {
   const { graph, outerNeighborCounts, ...edges } = yield* connectBand(band);
   const edgeCapacities = yield* getEdgeCapacities(graph, edges);
   const terminalCapacities = new Int32Array(band.count);
-  yield* processInSlices(band.count, EDGES_PER_SLICE, (start, end) => {
+  yield* processInSlices(band.count, ITERATIONS_PER_SLICE, (start, end) => {
     for (let node = start; node < end; node++) {
-      const anchor = outerNeighborCounts[node] * OUTER_NEIGHBOR_COST;
+      const relabelingCost = outerNeighborCounts[node] * OUTER_NEIGHBOR_COST;
       terminalCapacities[node] =
-        CAPACITY_SCALE * (scores[node] + (previousLabels[node] ? anchor : -anchor));
+        CAPACITY_SCALE * (scores[node] + (previousLabels[node] ? relabelingCost : -relabelingCost));
     }
   });
   const labels = yield* findMinCut(graph, terminalCapacities, edgeCapacities);
@@ -77,7 +79,7 @@ function* connectBand({ count, slots, nodeTable, tableWidth, colors, isOpaque })
 function* getEdgeCapacities({ edgeCount }, { squaredContrasts, squaredContrastSum, isDiagonal }) {
   const contrastScale = CONTRAST_SCALE * (1 + squaredContrastSum / edgeCount);
   const edgeCapacities = new Int32Array(edgeCount);
-  yield* processInSlices(edgeCount, EDGES_PER_SLICE, (start, end) => {
+  yield* processInSlices(edgeCount, ITERATIONS_PER_SLICE, (start, end) => {
     for (let edge = start; edge < end; edge++) {
       const similarity = contrastScale / (contrastScale + squaredContrasts[edge]);
       const cost = BASE_SMOOTHNESS + CONTRAST_SMOOTHNESS * similarity * similarity;
@@ -95,17 +97,17 @@ function* removeSpecks(
   minNodeCount,
 ) {
   const parts = createDisjointSets(nodeCount);
-  yield* processInSlices(edgeCount, EDGES_PER_SLICE, (start, end) => {
+  yield* processInSlices(edgeCount, ITERATIONS_PER_SLICE, (start, end) => {
     for (let arc = 2 * start; arc < 2 * end; arc += 2) {
       const first = arcHeads[arc];
       const second = arcHeads[arc + 1];
-      if (labels[first] === labels[second])
-        mergeRoots(parts, findRoot(parts, first), findRoot(parts, second));
+      if (labels[first] !== labels[second]) continue;
+      mergeRoots(parts, findRoot(parts, first), findRoot(parts, second));
     }
   });
   const smallPartNodes = [];
   const continuingRoots = new Set();
-  yield* processInSlices(nodeCount, EDGES_PER_SLICE, (start, end) => {
+  yield* processInSlices(nodeCount, ITERATIONS_PER_SLICE, (start, end) => {
     for (let node = start; node < end; node++) {
       const root = findRoot(parts, node);
       if (-parts[root] >= minNodeCount) continue;

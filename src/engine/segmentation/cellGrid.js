@@ -6,11 +6,12 @@ import { processInSlices } from '../slices.js';
 import { CHANNEL_COUNT, createCellSampler } from './colorSampling.js';
 
 // Values of `kinds`.
-/** Transparent or irrelevant: gives no evidence. */
+
+/** Transparent, padding or beyond the reach of a stroke: belongs to no region. */
 export const VOID = 0;
 /** To be labeled. */
 export const UNKNOWN = 1;
-/** Background that the current gesture marks: outside the lasso, or under the brush core. */
+/** Background that the gesture marks: outside the lasso, on the frame or under the brush core. */
 export const MARKED = 2;
 /** Background that an earlier step erased. It may touch the subject. */
 export const ERASED = 3;

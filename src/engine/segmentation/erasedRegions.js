@@ -4,11 +4,12 @@
 
 import { clamp } from '../../utils/clamp.js';
 import { ERASED, getMaskKind, processRows, UNKNOWN } from './cellGrid.js';
-import { sumValues, tabulateValues } from './numeric.js';
+import { tabulateValues } from './numeric.js';
 import { findLabelComponents } from './regionComponents.js';
+import { getKindArea } from './regions.js';
 
 // A connected erased area is deliberate if it covers this fraction of a part of the subject.
-const MIN_DELIBERATE_FRACTION = 0.2;
+const MIN_DELIBERATE_FRACTION = 1 / 3;
 
 /** Returns 1 for each UNKNOWN region of which `mask` erases most cells, and 0 for the others. */
 export function* findErasedRegions({ image, mask, grid, regions }) {
@@ -31,10 +32,10 @@ export function* findErasedRegions({ image, mask, grid, regions }) {
 
 /**
  * Returns a copy of `regions` in which the `isErased` regions are ERASED, except for small areas
- * inside the subject of `labels`. Returns null if no area inside the subject was erased deliberately.
+ * inside the subject of `labels`. Returns null if no part of that subject was erased deliberately.
  */
 export function markErasedBackground(regions, labels, isErased) {
-  const { count, areas } = regions;
+  const { count } = regions;
   const isErasedSubject = tabulateValues(
     count,
     (region) => labels[region] & isErased[region],
@@ -51,6 +52,6 @@ export function markErasedBackground(regions, labels, isErased) {
 
   const isBackground = (region) => (labels[region] ? isDeliberate(region) : isErased[region]);
   const kinds = regions.kinds.map((kind, region) => (isBackground(region) ? ERASED : kind));
-  const unknownArea = sumValues(count, (region) => (kinds[region] === UNKNOWN ? areas[region] : 0));
+  const unknownArea = getKindArea({ ...regions, kinds }, UNKNOWN);
   return { ...regions, kinds, unknownArea };
 }

@@ -23,17 +23,17 @@ export function* isSelectionFlat({ image, mask, previousMask, bounds, points }) 
 
   const { left, top, right, bottom } = bounds;
   const stride = Math.ceil(Math.sqrt(((right - left) * (bottom - top)) / MAX_SAMPLE_COUNT));
-  const hasStrokeColor = (index, offset) =>
+  const hasNeighborOfStrokeColor = (index, offset) =>
     strokeColors.has(pixels[index - offset]) || strokeColors.has(pixels[index + offset]);
 
   function isRowFlat(y) {
     for (let index = y * width + left; index < y * width + right; index += stride) {
-      const isExplained =
+      const isPixelFlat =
         mask[index] === previousMask[index] ||
         strokeColors.has(pixels[index]) ||
-        hasStrokeColor(index, ANTIALIASING_WIDTH) ||
-        hasStrokeColor(index, ANTIALIASING_WIDTH * width);
-      if (!isExplained) return false;
+        hasNeighborOfStrokeColor(index, ANTIALIASING_WIDTH) ||
+        hasNeighborOfStrokeColor(index, ANTIALIASING_WIDTH * width);
+      if (!isPixelFlat) return false;
     }
     return true;
   }

@@ -2,8 +2,8 @@ import { fillHoles } from './holes.js';
 import { removeIslands } from './islands.js';
 import { findMinCut } from './minCut.js';
 import { tabulateValues } from './numeric.js';
-import { analyzeScene } from './regionCues.js';
 import { computeStageCues, scoreRegions, STAGE_COUNT } from './regionScores.js';
+import { analyzeScene } from './scene.js';
 
 // Integer capacity of one cell with a score of 1.
 const CAPACITY_SCALE = 16;
@@ -22,7 +22,7 @@ export function* labelRegions(regions, prior) {
   if (regions.unknownArea === 0) return null;
   const { model } = prior;
   const scene = yield* analyzeScene(regions, model);
-  if (!scene.isKnown.includes(1)) return null;
+  if (!scene.isKnownBackground.includes(1)) return null;
   yield;
   let scores = null;
   for (let stage = 0; stage < STAGE_COUNT; stage++) {
@@ -38,11 +38,11 @@ export function* labelRegions(regions, prior) {
   return labels.includes(1) ? labels : null;
 }
 
-function cutRegions({ regions, isKnown, affinities, plainness }, scores, model) {
+function cutRegions({ regions, isKnownBackground, affinities, plainness }, scores, model) {
   const { count, graph, areas, unknownArea } = regions;
   const bias = plainness * model.plainBias + (1 - plainness) * model.clutteredBias;
   const getTerminalCapacity = (region) =>
-    isKnown[region]
+    isKnownBackground[region]
       ? KNOWN_BACKGROUND_CAPACITY
       : CAPACITY_SCALE * (areas[region] + THIN_PART_AREA) * (scores[region] + bias);
   // Scaling by the side length makes the balance of area and perimeter independent of resolution.

@@ -1,8 +1,8 @@
 import { clamp } from '../../utils/clamp.js';
-import { getConcavity } from './convexHull.js';
 import { getFrameDistances } from './framePrior.js';
 import { LASSO_MODEL } from './models.js';
 import { saturateValue, tabulateValues } from './numeric.js';
+import { getConcavity } from './polygons.js';
 
 // The margin is the distance between the lasso and the subject. Its first estimate is the geometric
 // mean of these fractions of the lasso's inradius and of the photo's long side.
@@ -12,25 +12,34 @@ const MARGIN_QUANTILE = 0.45;
 
 // A lasso with this concavity is as likely to follow the subject's outline as to circle it.
 const TRACING_CONCAVITY = 0.03;
+// Range of the depth cue of a tracing lasso, in margins from the expected outline.
+const MIN_OUTLINE_OFFSET = -0.4;
+const MAX_OUTLINE_OFFSET = 0.6;
+// Distance from the frame, in margins, at which `frameProximity` reaches 0.
+const FRAME_PROXIMITY_RANGE = 1.5;
 
 /** Describes where a lasso suggests the subject to be. See `labelRegions`. */
 export function createLassoPrior({ grid, regions, cropPath, source }) {
   const { count, depths } = regions;
   const inradius = depths.reduce((maxDepth, depth) => Math.max(maxDepth, depth), 1);
   const photoSide = Math.max(source.width, source.height) / grid.cellSize;
-  const firstMargin = Math.sqrt(MARGIN_PER_INRADIUS * inradius * MARGIN_PER_PHOTO_SIDE * photoSide);
-  const tracing = saturateValue(getConcavity(cropPath), TRACING_CONCAVITY);
+  const initialMargin = Math.sqrt(
+    MARGIN_PER_INRADIUS * inradius * MARGIN_PER_PHOTO_SIDE * photoSide,
+  );
+  const tracingProbability = saturateValue(getConcavity(cropPath), TRACING_CONCAVITY);
   const frameDistances = getFrameDistances(regions);
 
   function getDepthRatios(probabilities) {
-    const margin = probabilities ? estimateMargin(regions, probabilities, inradius) : firstMargin;
+    const margin = probabilities ? estimateMargin(regions, probabilities, inradius) : initialMargin;
     return tabulateValues(count, (region) => depths[region] / margin);
   }
 
   function getCues(probabilities, depthRatios) {
     return {
-      frameProximity: (region) => Math.max(0, 1 - frameDistances[region] / (1.5 * firstMargin)),
-      depthIfTracing: (region) => tracing * clamp(depthRatios[region] - 1, -0.4, 0.6),
+      frameProximity: (region) =>
+        Math.max(0, 1 - frameDistances[region] / (FRAME_PROXIMITY_RANGE * initialMargin)),
+      depthIfTracing: (region) =>
+        tracingProbability * clamp(depthRatios[region] - 1, MIN_OUTLINE_OFFSET, MAX_OUTLINE_OFFSET),
       centrality: (region) => depths[region] / inradius,
     };
   }

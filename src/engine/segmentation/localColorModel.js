@@ -10,6 +10,7 @@ const MAX_SCORE = 6;
 
 // Per class: cell count, one sum per channel, sum of squares.
 const MOMENT_COUNT = CHANNEL_COUNT + 2;
+const SQUARE_SUM_INDEX = CHANNEL_COUNT + 1;
 // One weight per channel, then the bias.
 const COEFFICIENT_COUNT = CHANNEL_COUNT + 1;
 
@@ -31,8 +32,9 @@ export function createLocalColorModel(grid, cellLabels) {
   return function scoreColor(x, y, colors, index) {
     const blockColumn = ((x - left) / blockSize) | 0;
     const blockRow = ((y - top) / blockSize) | 0;
-    if (x < left || y < top || blockColumn >= blockColumnCount || blockRow >= blockRowCount)
+    if (x < left || y < top || blockColumn >= blockColumnCount || blockRow >= blockRowCount) {
       return 0;
+    }
     const block = blockRow * blockColumnCount + blockColumn;
     const offset = block * COEFFICIENT_COUNT;
     if (!isFitted[block]) {
@@ -45,7 +47,7 @@ export function createLocalColorModel(grid, cellLabels) {
       coefficients[offset] * colors[colorOffset] +
       coefficients[offset + 1] * colors[colorOffset + 1] +
       coefficients[offset + 2] * colors[colorOffset + 2] +
-      coefficients[offset + 3];
+      coefficients[offset + CHANNEL_COUNT];
     if (score > MAX_SCORE) return MAX_SCORE;
     return score < -MAX_SCORE ? -MAX_SCORE : score;
   };
@@ -73,7 +75,8 @@ function sumMoments(
       moments[offset + 1] += luma;
       moments[offset + 2] += redGreen;
       moments[offset + 3] += blueYellow;
-      moments[offset + 4] += luma * luma + redGreen * redGreen + blueYellow * blueYellow;
+      moments[offset + SQUARE_SUM_INDEX] +=
+        luma * luma + redGreen * redGreen + blueYellow * blueYellow;
     }
   }
 }
@@ -83,7 +86,9 @@ function fitDiscriminant(moments, coefficients, offset) {
   const subjectCount = moments[MOMENT_COUNT];
   if (backgroundCount === 0 || subjectCount === 0) return;
   let variance =
-    NOISE_VARIANCE + moments[4] / backgroundCount + moments[MOMENT_COUNT + 4] / subjectCount;
+    NOISE_VARIANCE +
+    moments[SQUARE_SUM_INDEX] / backgroundCount +
+    moments[MOMENT_COUNT + SQUARE_SUM_INDEX] / subjectCount;
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
     const background = moments[1 + channel] / backgroundCount;
     const subject = moments[MOMENT_COUNT + 1 + channel] / subjectCount;
@@ -91,6 +96,7 @@ function fitDiscriminant(moments, coefficients, offset) {
     coefficients[offset + channel] = subject - background;
     coefficients[offset + CHANNEL_COUNT] += (background * background - subject * subject) / 2;
   }
-  for (let index = 0; index < COEFFICIENT_COUNT; index++)
+  for (let index = 0; index < COEFFICIENT_COUNT; index++) {
     coefficients[offset + index] *= SCORE_GAIN / variance;
+  }
 }

@@ -15,16 +15,17 @@ const LINE_CONTRAST = 40;
 const LINE_AREA = 8;
 
 /**
- * Returns how well each region matches the mean hue of the `isKnown` regions, from 0 to 1. A shadow
+ * Returns how well each region matches the mean hue of the known background, from 0 to 1. A shadow
  * on a green screen matches. Nothing matches a gray backdrop.
  */
-export function measureHueMatches({ count, areas, colors }, isKnown) {
-  const knownArea = sumValues(count, (region) => isKnown[region] * areas[region]);
+export function measureHueMatches({ count, areas, colors }, isKnownBackground) {
+  const knownArea = sumValues(count, (region) => isKnownBackground[region] * areas[region]);
   const [luma, redGreen, blueYellow] = [0, 1, 2].map(
     (channel) =>
       sumValues(
         count,
-        (region) => isKnown[region] * areas[region] * colors[region * CHANNEL_COUNT + channel],
+        (region) =>
+          isKnownBackground[region] * areas[region] * colors[region * CHANNEL_COUNT + channel],
       ) / knownArea,
   );
   const chroma = Math.sqrt(redGreen * redGreen + blueYellow * blueYellow);
@@ -44,7 +45,7 @@ export function measureHueMatches({ count, areas, colors }, isKnown) {
  */
 export function measureLineStrengths({ count, areas, colors, graph, borderLengths }) {
   const { firstArcs, nextArcs, arcHeads } = graph;
-  const surround = new Float32Array(CHANNEL_COUNT);
+  const meanNeighborColor = new Float32Array(CHANNEL_COUNT);
   return tabulateValues(count, (region) => {
     let perimeter = 0;
     for (let arc = firstArcs[region]; arc !== NO_ARC; arc = nextArcs[arc]) {
@@ -52,11 +53,12 @@ export function measureLineStrengths({ count, areas, colors, graph, borderLength
       const fraction = borderLengths[arc >> 1] / perimeter;
       const offset = arcHeads[arc] * CHANNEL_COUNT;
       for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-        surround[channel] += fraction * (colors[offset + channel] - surround[channel]);
+        meanNeighborColor[channel] +=
+          fraction * (colors[offset + channel] - meanNeighborColor[channel]);
       }
     }
     if (perimeter === 0) return 0;
-    const squaredContrast = getSquaredColorDistance(colors, region, surround, 0);
+    const squaredContrast = getSquaredColorDistance(colors, region, meanNeighborColor, 0);
     const smallness = 1 - saturateValue(areas[region], LINE_AREA);
     return smallness * saturateValue(squaredContrast, LINE_CONTRAST * LINE_CONTRAST);
   });

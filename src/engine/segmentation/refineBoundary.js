@@ -68,7 +68,7 @@ function* scoreBand({ image, labelMap, band, scoreColor }) {
       const y = tops[node] + centerOffset < height ? tops[node] + centerOffset : height - 1;
       const label = labelMap[y * width + x];
       const colorScore = isOpaque[node] ? scoreColor(x, y, colors, node) : 0;
-      previousLabels[node] = label;
+      previousLabels[node] = label ? 1 : 0;
       scores[node] = colorScore + (label ? PREVIOUS_LABEL_WEIGHT : -PREVIOUS_LABEL_WEIGHT);
     }
   });
@@ -101,7 +101,7 @@ function* findBandBoundary({ image, labelMap, band, labels }) {
   const innerPoints = [];
   const rimPoints = [];
 
-  function checkRim(label, x, y) {
+  function addRimPointsIfBoundary(label, x, y) {
     if (x < 0 || x >= width || y < 0 || y >= height) return;
     if (labelMap[y * width + x] === label * SUBJECT_LABEL) return;
     // Four points widen the next band, so that it contains a whole speck.
@@ -118,10 +118,12 @@ function* findBandBoundary({ image, labelMap, band, labels }) {
         (leftNode >= 0 && labels[leftNode] !== label) ||
         (upperNode >= 0 && labels[upperNode] !== label);
       if (isBoundary) innerPoints.push(lefts[node], tops[node]);
-      if (leftNode < 0) checkRim(label, lefts[node] - 1, tops[node]);
-      if (upperNode < 0) checkRim(label, lefts[node], tops[node] - 1);
-      if (nodeTable[slot + 1] === 0) checkRim(label, lefts[node] + cellSize, tops[node]);
-      if (nodeTable[slot + tableWidth] === 0) checkRim(label, lefts[node], tops[node] + cellSize);
+      if (leftNode < 0) addRimPointsIfBoundary(label, lefts[node] - 1, tops[node]);
+      if (upperNode < 0) addRimPointsIfBoundary(label, lefts[node], tops[node] - 1);
+      if (nodeTable[slot + 1] === 0)
+        addRimPointsIfBoundary(label, lefts[node] + cellSize, tops[node]);
+      if (nodeTable[slot + tableWidth] === 0)
+        addRimPointsIfBoundary(label, lefts[node], tops[node] + cellSize);
     }
   });
   return { innerPoints, rimPoints };

@@ -1,67 +1,24 @@
+// A cue is one feature of a region. After changing or adding a cue, refit the weights in models.js.
+
 import { clamp } from '../../utils/clamp.js';
-import { UNKNOWN } from './cellGrid.js';
-import {
-  compareColorLikelihoods,
-  createGlobalLayout,
-  createLocalLayout,
-} from './colorLikelihood.js';
-import { assignPaletteEntries, assignTextureEntries } from './colorPalette.js';
+import { compareColorLikelihoods } from './colorLikelihood.js';
 import { diffuseValues } from './diffusion.js';
 import { computeGeodesicDistances } from './geodesicDistances.js';
-import { getSigmoid, saturateValue, tabulateValues } from './numeric.js';
-import { measureHueMatches, measureLineStrengths } from './plainBackdrop.js';
-import { GEODESIC_SCALE, weighBorders } from './regionBorders.js';
+import { getSigmoid, tabulateValues } from './numeric.js';
+import { GEODESIC_SCALE } from './regionBorders.js';
 
-// Local color histograms per side of the unknown area.
-const LOCAL_HISTOGRAM_DENSITY = 4;
-const MIN_HISTOGRAM_SPACING = 8;
-const DISTANCE_MIDPOINT = 0.75 * GEODESIC_SCALE;
 // See `diffuseValues`: the lower the fidelity, the farther a value spreads.
 const COLOR_FIDELITY = 0.01;
 const NEIGHBORHOOD_FIDELITY = 0.001;
 const SURE_SUBJECT_PROBABILITY = 0.85;
-// In clutter, the initial probability of a deep region is at least this.
+// Minimum initial probability, in clutter, of a region whose depth ratio is at least 1.
 const MIN_DEEP_PROBABILITY = 0.6;
 
-/** Returns the `scene`: all measures of the regions that do not depend on their labels. */
-export function* analyzeScene(regions, { paletteSize, textureWeight }) {
-  const { count, kinds, graph, unknownArea } = regions;
-  const palette = yield* assignPaletteEntries(regions, paletteSize);
-  const borders = weighBorders(regions);
-  yield;
-  const isKnown = tabulateValues(count, (region) => kinds[region] !== UNKNOWN, Uint8Array);
-  const backgroundDistances = computeGeodesicDistances(graph, borders.geodesicLengths, isKnown);
-  const barriers = computeGeodesicDistances(graph, borders.barrierHeights, isKnown);
-  const saturateDistances = (distances) =>
-    tabulateValues(count, (region) => saturateValue(distances[region], DISTANCE_MIDPOINT));
-  yield;
-  const histogramSpacing = Math.max(
-    MIN_HISTOGRAM_SPACING,
-    Math.sqrt(unknownArea) / LOCAL_HISTOGRAM_DENSITY,
-  );
-  return {
-    ...borders,
-    regions,
-    palette,
-    textureWeight,
-    texturePalette: assignTextureEntries(regions),
-    isKnown,
-    backgroundDistances,
-    // From 0 to 1: how far a region is from the known background, and how firmly edges cut it off.
-    remoteness: saturateDistances(backgroundDistances),
-    isolations: saturateDistances(barriers),
-    hueMatches: measureHueMatches(regions, isKnown),
-    lineStrengths: measureLineStrengths(regions),
-    globalLayout: createGlobalLayout(regions),
-    localLayout: createLocalLayout(regions, histogramSpacing),
-  };
-}
-
-/** Guesses that the subject is what lies deep and, on a plain backdrop, behind an edge. */
+/** Favors regions far from the gesture and, on a plain backdrop, those that edges enclose. */
 export function getInitialProbabilities(scene, depthRatios) {
-  const { isKnown, isolations, remoteness, plainness } = scene;
-  return tabulateValues(isKnown.length, (region) => {
-    if (isKnown[region]) return 0;
+  const { isKnownBackground, isolations, remoteness, plainness } = scene;
+  return tabulateValues(isKnownBackground.length, (region) => {
+    if (isKnownBackground[region]) return 0;
     const ifCluttered = MIN_DEEP_PROBABILITY + (1 - MIN_DEEP_PROBABILITY) * remoteness[region];
     const ifDeep = plainness * isolations[region] + (1 - plainness) * ifCluttered;
     return Math.min(1, depthRatios[region]) * ifDeep;
@@ -77,7 +34,7 @@ export function* computeSharedCues(scene, probabilities, depthRatios) {
   const { count } = regions;
   const colorCues = yield* computeColorCues(scene, probabilities);
   const neighborCues = yield* computeNeighborCues(scene, probabilities);
-  // Three ramps approximate any monotonic function of the depth ratio.
+  // The weights of the three depth ramps form a piecewise linear function of the depth ratio.
   const middleDepths = tabulateValues(count, (region) => clamp(depthRatios[region] - 0.6, 0, 1));
   const greatDepths = tabulateValues(count, (region) => clamp(depthRatios[region] / 1.5 - 1, 0, 1));
   return {
@@ -99,7 +56,7 @@ export function* computeSharedCues(scene, probabilities, depthRatios) {
 }
 
 function* computeColorCues(scene, probabilities) {
-  const { regions, palette, texturePalette, globalLayout, localLayout, isKnown } = scene;
+  const { regions, palette, texturePalette, globalLayout, localLayout, isKnownBackground } = scene;
   const compareLikelihoods = (bins, layout) =>
     compareColorLikelihoods({ regions, palette: bins, layout, probabilities });
   const { logRatios: globalRatios, separation } = compareLikelihoods(palette, globalLayout);
@@ -114,7 +71,7 @@ function* computeColorCues(scene, probabilities) {
   const { logRatios: localRatios } = compareLikelihoods(palette, localLayout);
   yield;
   const colorProbabilities = tabulateValues(regions.count, (region) =>
-    isKnown[region]
+    isKnownBackground[region]
       ? 0
       : getSigmoid(globalRatios[region] + localRatios[region] + textureRatios[region]),
   );

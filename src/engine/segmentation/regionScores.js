@@ -24,13 +24,16 @@ export function* computeStageCues(scene, prior, previousScores) {
 }
 
 /** Returns each region's log odds of being subject. */
-export function scoreRegions({ isKnown, regions: { count } }, cues, cueWeights, stage) {
-  const scores = tabulateValues(count, (region) => isKnown[region] * KNOWN_BACKGROUND_SCORE);
+export function scoreRegions({ isKnownBackground, regions: { count } }, cues, cueWeights, stage) {
+  const scores = tabulateValues(
+    count,
+    (region) => isKnownBackground[region] * KNOWN_BACKGROUND_SCORE,
+  );
   for (const [cueName, stageWeights] of Object.entries(cueWeights)) {
     const getCue = cues[cueName];
     const weight = stageWeights[stage];
     for (let region = 0; region < count; region++) {
-      if (!isKnown[region]) scores[region] += weight * getCue(region);
+      if (!isKnownBackground[region]) scores[region] += weight * getCue(region);
     }
   }
   return scores;
@@ -39,6 +42,6 @@ export function scoreRegions({ isKnown, regions: { count } }, cues, cueWeights, 
 function getProbabilities(scene, scores) {
   const smoothScores = diffuseValues(scene, scores, SCORE_FIDELITY);
   return tabulateValues(scores.length, (region) =>
-    scene.isKnown[region] ? 0 : getSigmoid(SCORE_GAIN * smoothScores[region]),
+    scene.isKnownBackground[region] ? 0 : getSigmoid(SCORE_GAIN * smoothScores[region]),
   );
 }

@@ -3,7 +3,7 @@ import { computeChamferDistances } from './chamferDistances.js';
 import { CHANNEL_COUNT } from './colorSampling.js';
 import { findRoot } from './disjointSets.js';
 import { createGraph, findOrAddEdge } from './graph.js';
-import { tabulateValues } from './numeric.js';
+import { sumValues, tabulateValues } from './numeric.js';
 import { findSuperpixels } from './superpixels.js';
 
 export const NO_REGION = -1;
@@ -23,6 +23,11 @@ export function* createRegions(grid, targetArea) {
   const borders = yield* measureBorders(grid, numbering, linkContrasts);
   const gridSize = { width: grid.width, height: grid.height };
   return { ...numbering, ...interiors, ...borders, meanContrast, gridSize };
+}
+
+/** Returns the total area, in cells, of the regions of one `kind`. */
+export function getKindArea({ count, kinds, areas }, kind) {
+  return sumValues(count, (region) => (kinds[region] === kind ? areas[region] : 0));
 }
 
 /** Converts one label per region to one label per cell. */

@@ -4,15 +4,14 @@ import { findErasedRegions, markErasedBackground } from './erasedRegions.js';
 import { createFramePrior, markFrameBackground } from './framePrior.js';
 import { labelRegions } from './labelRegions.js';
 import { createLassoPrior } from './lassoPrior.js';
-import { sumValues } from './numeric.js';
 import { reportProgress } from './progress.js';
 import { refineBoundary } from './refineBoundary.js';
-import { createRegions, getCellLabels } from './regions.js';
+import { createRegions, getCellLabels, getKindArea } from './regions.js';
 
-// About two thirds of this count result. More regions cost time and gain little accuracy.
+// The actual count is about two thirds of this. More regions cost time and gain little accuracy.
 const TARGET_REGION_COUNT = 3600;
 const MIN_REGION_AREA = 6;
-// A lasso that excludes less than this fraction of what it encloses says no more than Skip does.
+// A lasso that excludes less than this fraction of what it encloses is treated like Skip.
 const MIN_EXCLUDED_FRACTION = 0.02;
 
 /**
@@ -52,9 +51,7 @@ function* labelMaskedRegions({ image, mask, grid, regions, prior }) {
 }
 
 function* createPrior({ grid, regions, cropPath, source }) {
-  const { count, kinds, areas, unknownArea } = regions;
-  const excludedArea = sumValues(count, (region) => (kinds[region] === MARKED ? areas[region] : 0));
-  if (excludedArea > MIN_EXCLUDED_FRACTION * unknownArea) {
+  if (getKindArea(regions, MARKED) > MIN_EXCLUDED_FRACTION * regions.unknownArea) {
     return createLassoPrior({ grid, regions, cropPath, source });
   }
   markFrameBackground(regions);

@@ -13,6 +13,7 @@ const CELLS_PER_RADIUS = 10;
 const MAX_CELL_COUNT = 40000;
 // Cells sampled beyond the reach, so that the boundary of the selection has context on both sides.
 const CONTEXT_CELL_COUNT = 3;
+// Minimum Manhattan distance, in cells, between the points of the grid's `path`.
 const MIN_POINT_SPACING = 4;
 
 /**

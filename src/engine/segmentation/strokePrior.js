@@ -1,14 +1,14 @@
 import { clamp } from '../../utils/clamp.js';
 import { processInSlices } from '../slices.js';
-import { getCrossProduct } from './convexHull.js';
 import { STROKE_MODEL } from './models.js';
 import { sumValues, tabulateValues } from './numeric.js';
+import { getCrossProduct } from './polygons.js';
 
 // Expected distance from the sure core to the subject, in brush radii.
 const MARGIN_PER_RADIUS = 0.8;
 // Subject area, as a fraction of the unknown area, below which its side is uncertain.
 const MIN_SIDE_AREA_FRACTION = 0.05;
-const MAX_SEGMENT_COUNT = 40;
+const MAX_SEARCHED_POINT_COUNT = 40;
 const REGIONS_PER_SLICE = 1000;
 
 /** Describes where a Magic Brush stroke suggests the subject to be. See `labelRegions`. */
@@ -40,7 +40,7 @@ export function* createStrokePrior({ grid, regions, radius }) {
 
 /** Returns the sine of the angle from the nearest segment of `path` to (x, y): ±1 beside it. */
 function getSide(path, x, y) {
-  const stride = Math.ceil(path.length / MAX_SEGMENT_COUNT);
+  const stride = Math.ceil(path.length / MAX_SEARCHED_POINT_COUNT);
   let nearestIndex = 0;
   let minSquaredDistance = Infinity;
   for (let index = 0; index < path.length; index += stride) {

@@ -3,6 +3,7 @@ import { processCells, processRows, VOID } from './cellGrid.js';
 import { getSquaredColorDistance } from './colorSampling.js';
 import { createDisjointSets, findRoot, mergeRoots } from './disjointSets.js';
 
+// Links are sorted by their contrast, quantized to this many levels per color unit.
 const LEVELS_PER_UNIT = 2;
 const LEVEL_COUNT = 512;
 const LINKS_PER_SLICE = 12000;
@@ -13,6 +14,8 @@ const NOISE_CONTRAST = 3;
 const BASE_CONTRAST_FACTOR = 1;
 // Contrast added along a square lattice, as a multiple of the mean. It makes flat areas compact.
 const LATTICE_CONTRAST_FACTOR = 0.4;
+// Area of one lattice square, as a multiple of the target area.
+const LATTICE_AREA_FACTOR = 1.5;
 
 /**
  * Groups cells of the same kind into superpixels of about `targetArea` cells. Links are visited in
@@ -25,7 +28,7 @@ const LATTICE_CONTRAST_FACTOR = 0.4;
 export function* findSuperpixels(grid, targetArea) {
   const { linkContrasts, linkCount, meanContrast } = yield* measureLinks(grid);
   const { firstLinks, nextLinks } = yield* sortLinks(grid, linkContrasts, {
-    spacing: Math.round(Math.sqrt(1.5 * targetArea)),
+    spacing: Math.round(Math.sqrt(LATTICE_AREA_FACTOR * targetArea)),
     contrast: LATTICE_CONTRAST_FACTOR * meanContrast,
   });
   const { width } = grid;
