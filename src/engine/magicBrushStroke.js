@@ -3,7 +3,7 @@ import { getSquaredTolerance } from './colorTolerance.js';
 import { createRowScanner } from './rowScanner.js';
 import { createSeedMatcher } from './seedMatcher.js';
 import { SURE_CORE_RATIO } from './segmentation/strokePath.js';
-import { splitIntoSlices } from './splitIntoSlices.js';
+import { splitIntoSlices } from './slices.js';
 import { createStrokeRegion } from './strokeRegion.js';
 import { createTileSet } from './tileSet.js';
 
@@ -28,7 +28,7 @@ function sampleSeedColors({ width, height, imagePixels }, { start, end }, seedCo
  * frame erases only a subset and `completeSelection` computes the whole.
  */
 export function createMagicBrushStroke(
-  { maskedImage, tileIndex },
+  { maskedImage, tileIndex, reserveRects },
   { size, intensity, smartEdges },
 ) {
   const { width, mask, imagePixels, findMaskRunEnd } = maskedImage;
@@ -92,9 +92,12 @@ export function createMagicBrushStroke(
     const eraseRows = createRowEraser(strokeSeeds, reachRegion, eraseMaskSpan);
     for (const rowRange of splitIntoSlices(reachRegion.rowRange)) {
       eraseRows(rowRange);
+      const rects = erasedTiles.takeRects();
+      strokeTiles.addRects(rects);
+      // The step can be rolled back between any two slices.
+      reserveRects(rects);
       yield;
     }
-    strokeTiles.addRects(erasedTiles.takeRects());
     return strokeTiles.getRects();
   }
 

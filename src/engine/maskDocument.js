@@ -2,7 +2,7 @@ import { createMaskedImage } from './maskedImage.js';
 import { createMaskHistory } from './maskHistory.js';
 import { getFullRect } from './rect.js';
 import { createRimUpdater } from './rimUpdater.js';
-import { splitIntoSlices } from './splitIntoSlices.js';
+import { splitIntoSlices } from './slices.js';
 import { createTileIndex } from './tileIndex.js';
 import { createTileSet } from './tileSet.js';
 

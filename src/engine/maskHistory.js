@@ -1,7 +1,7 @@
 import { MAX_HISTORY_STEPS } from '../constants/limits.js';
 import { applyPatch, createPatch } from './maskPatch.js';
 import { allocateMask, getMaskWords } from './maskWords.js';
-import { splitIntoSlices } from './splitIntoSlices.js';
+import { splitIntoSlices } from './slices.js';
 
 /**
  * Keeps the undo and redo steps of a masked image. `committedMask` equals `mask` except for the

@@ -34,7 +34,6 @@ export function* softenSelection(maskDocument, rects) {
 /** Completes a Magic Brush stroke. The subject changes only once the selection is final. */
 export function* completeMagicBrush(maskDocument, { painter, points, options }) {
   const rects = yield* painter.completeSelection();
-  maskDocument.reserveRects(rects);
   if (!options.smartEdges || rects.length === 0) {
     yield* maskDocument.publishRects(rects);
     return;

@@ -63,16 +63,21 @@ test.each([
   expect(new Set(editor.mask)).toEqual(new Set([255]));
 });
 
-test('the revision increases with a step, undo, redo and reset', () => {
+test.each([
+  ['a step', (editor) => eraseDot(editor, DISC_CENTER)],
+  ['undo', (editor) => editor.undo()],
+  ['redo', (editor) => editor.redo()],
+  ['reset', (editor) => editor.reset()],
+])('%s increments the revision', (action, performAction) => {
   const editor = createDiscEditor();
-  const actions = [() => eraseDot(editor, WALL_POINT), editor.undo, editor.redo, editor.reset];
+  eraseDot(editor, WALL_POINT);
+  eraseDot(editor, DISC_CENTER);
+  editor.undo();
+  const { revision } = editor.getState();
 
-  const revisions = actions.map((performAction) => {
-    performAction();
-    return editor.getState().revision;
-  });
+  performAction(editor);
 
-  expect(revisions).toEqual([1, 2, 3, 4]);
+  expect(editor.getState().revision).toBe(revision + 1);
 });
 
 test('undo during a stroke undoes that stroke and ignores its later points', () => {
@@ -173,6 +178,22 @@ describe('reset', () => {
 
     expect(findDifference(editor.subject.data, editor.image.data)).toBeNull();
     expect(editor.getState()).toMatchObject({ canUndo: false, canRedo: false, isPristine: true });
+  });
+
+  test('restores the mask while the first Magic Brush stroke is completing its selection', () => {
+    const editor = createDiscEditor();
+    editor.beginStroke(WALL_POINT, {
+      tool: 'magicBrush',
+      size: 30,
+      intensity: 30,
+      smartEdges: true,
+    });
+    editor.endStroke();
+    editor.runSlice();
+
+    editor.reset();
+
+    expect(new Set(editor.mask)).toEqual(new Set([255]));
   });
 
   test('restores what a stored mask had erased', () => {

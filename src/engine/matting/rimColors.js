@@ -2,7 +2,7 @@
 // the subject once the old background's color is removed.
 
 import { expandRect } from '../rect.js';
-import { splitIntoSlices } from '../splitIntoSlices.js';
+import { splitIntoSlices } from '../slices.js';
 import { createTileSet } from '../tileSet.js';
 import { estimateForeground } from './foregroundColor.js';
 import { appendIndex, createIndexList, getIndexes } from './indexList.js';
