@@ -132,7 +132,6 @@ export function createMaskEditor({ image, mask }) {
 
   function applyMagicTap(point, options) {
     finishPreviousEdit();
-    releaseLastTap();
     performTap({ ...options, point });
   }
 

@@ -159,6 +159,19 @@ describe('adjustLastTap', () => {
     expect(editor.getState().canUndo).toBe(false);
   });
 
+  test('still applies after a tap that changes nothing', () => {
+    const expectedEditor = createTappedEditor(100);
+    expectedEditor.settle();
+    const editor = createTappedEditor(10);
+    editor.applyMagicTap(WALL_POINT, SMART_TAP);
+
+    editor.adjustLastTap(100);
+    editor.settle();
+
+    expect(editor.getState().lastTapIntensity).toBe(100);
+    expect(findDifference(editor.mask, expectedEditor.mask)).toBeNull();
+  });
+
   test('updates lastTapIntensity', () => {
     const editor = createTappedEditor(10);
 
@@ -169,7 +182,6 @@ describe('adjustLastTap', () => {
 
   test.each([
     ['a stroke', (editor) => eraseDot(editor, DISC_CENTER)],
-    ['a tap on an erased pixel', (editor) => editor.applyMagicTap(WALL_POINT, SMART_TAP)],
     ['undo', (editor) => editor.undo()],
     ['reset', (editor) => editor.reset()],
     ['releaseLastTap', (editor) => editor.releaseLastTap()],
