@@ -73,6 +73,6 @@ export function runJob(source, job) {
       applyTool(editor, points, parseToolOptions(step, job));
     }
   }
-  editor.settle();
+  editor.finishRefinement();
   return padBitmap(editor.subject, bounds, source);
 }

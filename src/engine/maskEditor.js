@@ -12,8 +12,8 @@ const STROKE_FACTORIES = {
 
 /**
  * Creates the editor of one working image. `mask` defaults to all 255. An edit shows its plain
- * result in `subject` at once; `runSlice` or `settle` then refines it within the same undo step.
- * Points and sizes are in image pixels.
+ * result in `subject` at once; `runSlice` or `finishRefinement` then refines it within the same
+ * undo step. Points and sizes are in image pixels.
  */
 export function createMaskEditor({ image, mask }) {
   const maskDocument = createMaskDocument(image, mask);
@@ -57,7 +57,7 @@ export function createMaskEditor({ image, mask }) {
     }
   }
 
-  function isSettled() {
+  function isRefined() {
     return !stepWork && !colorWork;
   }
 
@@ -71,11 +71,11 @@ export function createMaskEditor({ image, mask }) {
     } else if (!stroke) {
       tileIndex.prepareNextBand();
     }
-    return !isSettled() || (!stroke && !tileIndex.isPrepared());
+    return !isRefined() || (!stroke && !tileIndex.isPrepared());
   }
 
-  function settle() {
-    while (!isSettled()) runSlice();
+  function finishRefinement() {
+    while (!isRefined()) runSlice();
   }
 
   /** Commits the last step. No edit reads the updated colors, so none waits for `colorWork`. */
@@ -191,7 +191,7 @@ export function createMaskEditor({ image, mask }) {
     finishPreviousEdit();
     releaseLastTap();
     undoneTap = null;
-    settle();
+    finishRefinement();
   }
 
   function getState() {
@@ -200,7 +200,7 @@ export function createMaskEditor({ image, mask }) {
       canRedo: !hasPendingStep && (undoneTap !== null || maskDocument.canRedo()),
       isPristine: !hasPendingStep && !undoneTap && maskDocument.isPristine(),
       isStroking: stroke !== null,
-      isSettled: isSettled(),
+      isRefined: isRefined(),
       lastTapIntensity: lastTap?.intensity ?? null,
       autoStatus,
       autoProgress,
@@ -224,7 +224,7 @@ export function createMaskEditor({ image, mask }) {
     redo,
     reset,
     runSlice,
-    settle,
+    finishRefinement,
     takeDirtyRects: maskDocument.takeDirtyRects,
     getState,
   };

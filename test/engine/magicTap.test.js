@@ -41,7 +41,7 @@ test.each([
 ])('taps %s idle preparation equal the per-pixel reference', (stage, prepareEditor) => {
   assertProperty(tapsArbitrary, ({ taps, ...scene }) => {
     const editor = createMaskEditor(scene);
-    editor.settle();
+    editor.finishRefinement();
     prepareEditor(editor);
 
     for (const { point, ...options } of taps) {
@@ -97,7 +97,7 @@ test('the plain result is in the subject before any slice runs', () => {
   editor.applyMagicTap(WALL_POINT, SMART_TAP);
 
   expect(getPixel(editor.subject, 90, 70)).toEqual([0, 0, 0, 0]);
-  expect(editor.getState()).toMatchObject({ isSettled: false, canUndo: true });
+  expect(editor.getState()).toMatchObject({ isRefined: false, canUndo: true });
 });
 
 test('Smart edges changes the result only within 8 px of the boundary', () => {
@@ -109,7 +109,7 @@ test('Smart edges changes the result only within 8 px of the boundary', () => {
     );
 
   editor.applyMagicTap(WALL_POINT, SMART_TAP);
-  editor.settle();
+  editor.finishRefinement();
 
   expect(findDifference(editor.mask, formulaMask)).not.toBeNull();
   expect(findDifference(clearBoundary(editor.mask), clearBoundary(formulaMask))).toBeNull();
@@ -121,7 +121,7 @@ test('Smart edges gives the result of the formula on flat, distinct colors', () 
   const formulaMask = applyReferenceTap(editor, WALL_POINT, FORMULA_TAP);
 
   editor.applyMagicTap(WALL_POINT, SMART_TAP);
-  editor.settle();
+  editor.finishRefinement();
 
   expect(findDifference(editor.mask, formulaMask)).toBeNull();
 });
@@ -137,12 +137,12 @@ describe('adjustLastTap', () => {
     const adjustmentArbitrary = fc.tuple(intensityArbitrary, intensityArbitrary, fc.nat(30));
     assertProperty(adjustmentArbitrary, ([oldIntensity, newIntensity, sliceCount]) => {
       const expectedEditor = createTappedEditor(newIntensity);
-      expectedEditor.settle();
+      expectedEditor.finishRefinement();
       const editor = createTappedEditor(oldIntensity);
       for (let slice = 0; slice < sliceCount; slice++) editor.runSlice();
 
       editor.adjustLastTap(newIntensity);
-      editor.settle();
+      editor.finishRefinement();
 
       expect(findDifference(editor.subject.data, expectedEditor.subject.data)).toBeNull();
     });
@@ -150,7 +150,7 @@ describe('adjustLastTap', () => {
 
   test('stays within one undo step', () => {
     const editor = createTappedEditor(10);
-    editor.settle();
+    editor.finishRefinement();
     editor.adjustLastTap(80);
 
     editor.undo();
@@ -161,12 +161,12 @@ describe('adjustLastTap', () => {
 
   test('still applies after a tap that changes nothing', () => {
     const expectedEditor = createTappedEditor(100);
-    expectedEditor.settle();
+    expectedEditor.finishRefinement();
     const editor = createTappedEditor(10);
     editor.applyMagicTap(WALL_POINT, SMART_TAP);
 
     editor.adjustLastTap(100);
-    editor.settle();
+    editor.finishRefinement();
 
     expect(editor.getState().lastTapIntensity).toBe(100);
     expect(findDifference(editor.mask, expectedEditor.mask)).toBeNull();
@@ -188,7 +188,7 @@ describe('adjustLastTap', () => {
   ])('has no effect after %s', (action, performAction) => {
     const editor = createTappedEditor(10);
     performAction(editor);
-    editor.settle();
+    editor.finishRefinement();
     const expectedMask = editor.mask.slice();
 
     editor.adjustLastTap(100);

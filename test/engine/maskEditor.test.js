@@ -50,17 +50,17 @@ function startStep(editor, { points, ...options }) {
 
 function applyStep(editor, step) {
   startStep(editor, step);
-  editor.settle();
+  editor.finishRefinement();
 }
 
-/** Calls `predicate(editor, steps)` with a settled editor and steps that use `tools`. */
+/** Calls `predicate(editor, steps)` with a refined editor and steps that use `tools`. */
 function assertSequenceProperty(tools, predicate) {
   const sequenceArbitrary = createSceneArbitrary((imageSize) => ({
     steps: fc.array(createStepArbitrary(imageSize, tools), { minLength: 2, maxLength: 6 }),
   }));
   const checkSequence = ({ steps, ...scene }) => {
     const editor = createMaskEditor(scene);
-    editor.settle();
+    editor.finishRefinement();
     predicate(editor, steps);
   };
   assertProperty(sequenceArbitrary, checkSequence, SEQUENCE_RUN_COUNT);
@@ -89,7 +89,7 @@ describe('after any sequence of edits', () => {
       steps.forEach((step) => applyStep(editor, step));
 
       const reopened = createMaskEditor({ image: editor.image, mask: editor.mask });
-      reopened.settle();
+      reopened.finishRefinement();
 
       expect(findDifference(reopened.subject.data, editor.subject.data)).toBeNull();
     });
@@ -143,13 +143,13 @@ test('the grouping of points into frames does not change a stroke', () => {
     drawStroke(editor, points, options);
 
     drawBatchedStroke(batchedEditor, points, options);
-    batchedEditor.settle();
+    batchedEditor.finishRefinement();
 
     expect(findDifference(batchedEditor.mask, editor.mask)).toBeNull();
   });
 });
 
-test('starting an edit before the previous one has settled does not change the result', () => {
+test('starting an edit before the previous one is refined does not change the result', () => {
   assertSequenceProperty([...STROKE_TOOLS, 'magicTap', 'undo', 'redo'], (editor, steps) => {
     const interruptedEditor = createMaskEditor({ image: editor.image, mask: editor.mask });
     steps.forEach((step) => applyStep(editor, step));
@@ -158,7 +158,7 @@ test('starting an edit before the previous one has settled does not change the r
       for (let slice = 0; slice < step.sliceCount; slice++) interruptedEditor.runSlice();
       startStep(interruptedEditor, step);
     }
-    interruptedEditor.settle();
+    interruptedEditor.finishRefinement();
 
     expect(findDifference(interruptedEditor.subject.data, editor.subject.data)).toBeNull();
   });
@@ -168,7 +168,7 @@ test('alpha is straight: white under mask 128 is 255,255,255,128', () => {
   const image = drawBitmap(8, 8, () => [255, 255, 255]);
   const editor = createMaskEditor({ image, mask: new Uint8Array(64).fill(128) });
 
-  editor.settle();
+  editor.finishRefinement();
 
   expect(getPixel(editor.subject, 4, 4)).toEqual([255, 255, 255, 128]);
 });
@@ -221,7 +221,7 @@ describe('applyAuto', () => {
   test('erases the background in one step', () => {
     const editor = startAuto();
 
-    editor.settle();
+    editor.finishRefinement();
 
     expect(getMaskValue(editor, WALL_POINT)).toBe(0);
     expect(getMaskValue(editor, DISC_CENTER)).toBe(255);
@@ -243,7 +243,7 @@ describe('applyAuto', () => {
     const editor = createDiscEditor();
     editor.applyAuto({ source: null, cropPath: [WALL_POINT, DISC_CENTER, { x: 90, y: 5 }] });
 
-    expect(editor.settle).toThrow(TypeError);
+    expect(editor.finishRefinement).toThrow(TypeError);
 
     expect(editor.getState()).toMatchObject({ autoStatus: 'idle', isPristine: true });
   });
@@ -251,7 +251,7 @@ describe('applyAuto', () => {
   test('reports noSubject and changes nothing on a plain photo', () => {
     const editor = startAuto(createMaskEditor({ image: drawBitmap(96, 80, () => WALL_COLOR) }));
 
-    editor.settle();
+    editor.finishRefinement();
 
     expect(editor.getState()).toMatchObject({ autoStatus: 'noSubject', isPristine: true });
   });

@@ -57,7 +57,7 @@ test.each([
   const editor = createMaskEditor({ image });
 
   performEdit(editor);
-  editor.settle();
+  editor.finishRefinement();
 
   expect(editor.getState()).toMatchObject({ canUndo: false, isPristine: true, revision: 0 });
   expect(new Set(editor.mask)).toEqual(new Set([255]));
@@ -112,11 +112,11 @@ describe('undo of a tap that is still being refined', () => {
 
   test('can be redone after the steps before it', () => {
     const expectedEditor = createTappedEditor();
-    expectedEditor.settle();
+    expectedEditor.finishRefinement();
     const editor = createTappedEditor();
 
     [editor.undo, editor.undo, editor.redo, editor.redo].forEach((traverse) => traverse());
-    editor.settle();
+    editor.finishRefinement();
 
     expect(findDifference(editor.subject.data, expectedEditor.subject.data)).toBeNull();
     expect(editor.getState()).toMatchObject({ canRedo: false, lastTapIntensity: null });
@@ -140,13 +140,13 @@ describe('cancelStroke', () => {
     editor.beginStroke(WALL_POINT, { tool, size: 30, intensity: 30, smartEdges: false });
     editor.extendStroke([DISC_CENTER]);
     editor.cancelStroke();
-    editor.settle();
+    editor.finishRefinement();
   }
 
   test.each(['erase', 'fill', 'magicBrush'])('restores the subject and state after %s', (tool) => {
     const editor = createDiscEditor();
     editor.applyMagicTap(WALL_POINT, SMART_TAP);
-    editor.settle();
+    editor.finishRefinement();
     const expectedPixels = editor.subject.data.slice();
     const expectedState = editor.getState();
 

@@ -62,7 +62,7 @@ export function createCutout({ image, mask, onError }) {
   function finishEdits() {
     applyEdit(() => {
       editor.endStroke();
-      editor.settle();
+      editor.finishRefinement();
     });
   }
 

@@ -43,7 +43,7 @@ export async function openProjectSession(options) {
   let isTouching = false;
   const autosave = createAutosave({
     save: createProjectWriter({ store, projectId, state }),
-    isIdle: () => !isTouching && state.get().cutout.state.get().isSettled,
+    isIdle: () => !isTouching && state.get().cutout.state.get().isRefined,
     onError: onSaveError,
   });
 

@@ -25,7 +25,7 @@ export function drawStroke(editor, [firstPoint, ...otherPoints], options) {
   editor.beginStroke(firstPoint, options);
   otherPoints.forEach((point) => editor.extendStroke([point]));
   editor.endStroke();
-  editor.settle();
+  editor.finishRefinement();
 }
 
 export function eraseDot(editor, point, size = 10) {
