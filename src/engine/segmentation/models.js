@@ -9,6 +9,9 @@
 // The cue weights are logistic regressions, fitted stage by stage on the quality benchmark's tuning
 // photos, with uneven lassos and strokes added, and on the same subjects composited over other
 // photos and over plain backdrops with shadows. They are only valid for the cues as defined.
+// `npm run fit -- <photos directory>` repeats that procedure. The weights below come from an
+// earlier implementation of it with other random composites, so it yields similar values, not
+// identical ones. It does not fit the other parameters.
 
 export const LASSO_MODEL = {
   paletteSize: 112,
