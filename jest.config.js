@@ -9,11 +9,25 @@ const TRANSPILED_PACKAGES = [
   '@shopify/react-native-skia',
 ];
 
+// The largest of them that have no Flow syntax.
+const ESBUILD_PATHS = [
+  '@react-navigation',
+  '@shopify/react-native-skia/lib',
+  'react-native-gesture-handler/src',
+  'react-native-paper',
+  'react-native-reanimated',
+  'react-native-svg',
+];
+
 // Runs React Native code with real Skia pixels (CanvasKit).
 const skiaProject = {
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
   resolver: 'react-native-worklets/jest/resolver',
+  transform: {
+    [`/node_modules/(${ESBUILD_PATHS.join('|')})/.+\\.(js|tsx?)$`]:
+      '<rootDir>/test/support/esbuildTransform.cjs',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
@@ -40,7 +54,12 @@ export default {
   // The default leaves one core idle, which halves the speed on a two-core machine.
   maxWorkers: '100%',
   projects: [
-    { displayName: 'engine', testMatch: ['<rootDir>/test/{engine,utils}/**/*.test.js'] },
+    {
+      displayName: 'engine',
+      // Looking up a global through Jest's sandbox is slow in pixel loops.
+      sandboxInjectedGlobals: ['Math'],
+      testMatch: ['<rootDir>/test/{engine,utils}/**/*.test.js'],
+    },
     {
       ...skiaProject,
       displayName: 'app',
